@@ -1,0 +1,31 @@
+// Hermes has no Intl.PluralRules; without it i18next silently uses English plural forms.
+import 'intl-pluralrules';
+import { createInstance, type i18n as I18n } from 'i18next';
+
+import { loadLanguageResources } from './language-resources';
+import type { Language } from './languages';
+import type { catalogue } from './locales/en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof catalogue };
+  }
+}
+
+/** Returns an initialized instance for `language`, with English for missing keys. */
+export function createI18n(language: Language): I18n {
+  const i18n = createInstance();
+  // With inline resources and `initAsync: false`, initialization completes synchronously.
+  void i18n.init({
+    lng: language,
+    fallbackLng: 'en',
+    initAsync: false,
+    resources: {
+      en: { translation: loadLanguageResources('en').catalogue },
+      [language]: { translation: loadLanguageResources(language).catalogue },
+    },
+    // React renders text as text, and the HTML export escapes every string itself.
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

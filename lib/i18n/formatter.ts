@@ -1,0 +1,90 @@
+import { format as formatWithPattern } from 'date-fns/format';
+import type { TFunction } from 'i18next';
+
+import { loadLanguageResources } from './language-resources';
+import { LANGUAGE_DEFINITIONS, type Language } from './languages';
+import { parseIsoDate } from './local-date';
+
+import type { DecimalSeparator } from '@/lib/units/parse-number';
+import {
+  roundComputedValue,
+  roundReading,
+  type DisplayedNumber,
+} from '@/lib/units/reading-precision';
+import type { RoundingMode } from '@/lib/units/rounding';
+import { getDisplayUnits, type Quantity, type Unit, type UnitPreferences } from '@/lib/units/units';
+import type { Target } from '@/lib/welding/target';
+import { roundHeatInput, roundTargetLimits } from '@/lib/welding/verdict-precision';
+
+
+type DateStyle = 'dayMonth' | 'short' | 'long' | 'monthYear' | 'dateTime';
+
+/** Formats SI values in the user's language and units. Digits are never grouped. */
+export interface Formatter {
+  language: Language;
+  decimalSeparator: DecimalSeparator;
+  units: Record<Quantity, Unit>;
+  /** The translated symbol of the displayed unit; empty for k. */
+  getUnitLabel(quantity: Quantity): string;
+  appendUnit(text: string, quantity: Quantity): string;
+  formatNumber(number: DisplayedNumber): string;
+  /** An entered value or a limit, with all of its typed digits. */
+  formatReading(quantity: Quantity, siValue: number, mode?: RoundingMode): string;
+  /** A derived value other than heat input, at the fixed precision of its unit. */
+  formatComputedValue(quantity: Quantity, siValue: number, mode?: RoundingMode): string;
+  /** A heat input or arc energy. Pass `target` wherever the value appears with a verdict. */
+  formatHeatInput(valueKjMm: number, target?: Target): string;
+  /** "0.60–1.00", "≥ 0.60" or "≤ 1.00"; empty without a target. */
+  formatTarget(target: Target): string;
+  /** `isoText` is a local `YYYY-MM-DD` date or an ISO timestamp. */
+  formatDate(isoText: string, style: DateStyle): string;
+}
+
+interface FormatterOptions extends UnitPreferences {
+  language: Language;
+  decimals: number;
+}
+
+export function createFormatter(t: TFunction, options: FormatterOptions): Formatter {
+  const { language, decimals } = options;
+  const { decimalSeparator } = LANGUAGE_DEFINITIONS[language];
+  const units = getDisplayUnits(options);
+  // Labels are looked up once, because a 200-pass export needs thousands of them.
+  const unitLabels = t('units', { returnObjects: true });
+
+  function formatNumber(number: DisplayedNumber): string {
+    return number.value.toFixed(number.decimals).replace('.', decimalSeparator);
+  }
+
+  function getUnitLabel(quantity: Quantity): string {
+    const unit = units[quantity];
+    return unit === 'ratio' ? '' : unitLabels[unit];
+  }
+
+  function formatTarget(target: Target): string {
+    const { min, max } = roundTargetLimits(target, units.heatInput);
+    if (min && max) return `${formatNumber(min)}–${formatNumber(max)}`;
+    if (min) return `≥ ${formatNumber(min)}`;
+    return max ? `≤ ${formatNumber(max)}` : '';
+  }
+
+  return {
+    language,
+    decimalSeparator,
+    units,
+    getUnitLabel,
+    formatNumber,
+    formatTarget,
+    appendUnit: (text, quantity) => `${text}\u00a0${getUnitLabel(quantity)}`.trimEnd(),
+    formatReading: (quantity, siValue, mode) =>
+      formatNumber(roundReading(siValue, units[quantity], mode)),
+    formatComputedValue: (quantity, siValue, mode) =>
+      formatNumber(roundComputedValue(siValue, units[quantity], mode)),
+    formatHeatInput: (valueKjMm, target = {}) =>
+      formatNumber(roundHeatInput(valueKjMm, target, units.heatInput, decimals)),
+    formatDate: (isoText, style) =>
+      formatWithPattern(parseIsoDate(isoText), t(`datePatterns.${style}`), {
+        locale: loadLanguageResources(language).dateLocale,
+      }),
+  };
+}

@@ -1,0 +1,43 @@
+import type { Pass } from './schemas';
+
+import type { HeatInputBasis } from '@/lib/welding/heat-input';
+import { getTargetBand } from '@/lib/welding/target';
+
+
+export interface VerdictCounts {
+  outsideCount: number;
+  /** Passes without a target. */
+  uncheckedCount: number;
+}
+
+export interface PassStatistics extends VerdictCounts {
+  /** The first passes with the lowest and the highest heat input. */
+  minPass: Pass;
+  maxPass: Pass;
+  /** The arithmetic mean, not weighted by length. */
+  averageKjMm: number;
+  basis: HeatInputBasis | 'mixed';
+}
+
+export function countVerdicts(passes: Pass[]): VerdictCounts {
+  const bands = passes.map((pass) => getTargetBand(pass.heatInputKjMm, pass));
+  return {
+    outsideCount: bands.filter((band) => band === 'below' || band === 'above').length,
+    uncheckedCount: bands.filter((band) => band === undefined).length,
+  };
+}
+
+/** Returns `undefined` if `passes` is empty. */
+export function calculatePassStatistics(passes: Pass[]): PassStatistics | undefined {
+  const [firstPass] = passes;
+  if (!firstPass) return undefined;
+
+  const hasOneBasis = passes.every((pass) => pass.heatInputBasis === firstPass.heatInputBasis);
+  return {
+    ...countVerdicts(passes),
+    minPass: passes.reduce((min, pass) => (pass.heatInputKjMm < min.heatInputKjMm ? pass : min)),
+    maxPass: passes.reduce((max, pass) => (pass.heatInputKjMm > max.heatInputKjMm ? pass : max)),
+    averageKjMm: passes.reduce((sum, pass) => sum + pass.heatInputKjMm, 0) / passes.length,
+    basis: hasOneBasis ? firstPass.heatInputBasis : 'mixed',
+  };
+}

@@ -1,0 +1,68 @@
+const LIGHT_COLORS = {
+  background: '#F2F1EE',
+  surface: '#FFFFFF',
+  controlBackground: '#ECEAE5',
+  /** A control that lies directly on `background`. */
+  trackBackground: '#E1DFD9',
+  selectedControl: '#FFFFFF',
+  border: '#E1DFD9',
+  inputBorder: '#8C9199',
+  text: '#15181C',
+  textMuted: '#59606A',
+  accent: '#FF8A24',
+  onAccent: '#1D0F02',
+  accentText: '#AD4300',
+  accentBackground: '#FFEEDD',
+  resultSurface: '#15191E',
+  withinText: '#17753F',
+  withinBackground: '#DCF3E4',
+  aboveText: '#BE2420',
+  aboveBackground: '#FCE4E2',
+  belowText: '#1B5BC9',
+  belowBackground: '#E0EBFD',
+  errorText: '#BE2420',
+  errorBackground: '#FCE4E2',
+  danger: '#BE2420',
+  onDanger: '#FFFFFF',
+  targetZone: '#1B9450',
+  gaugeTrack: '#D5D3CC',
+  scrim: 'rgba(0, 0, 0, 0.55)',
+  shadow: 'rgba(0, 0, 0, 0.16)',
+};
+
+export type ColorToken = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorToken, string>;
+export type ColorScheme = 'light' | 'dark';
+
+const DARK_COLORS: Colors = {
+  background: '#0B0D10',
+  surface: '#171B20',
+  controlBackground: '#252B32',
+  trackBackground: '#252B32',
+  selectedControl: '#414A55',
+  border: '#272D35',
+  inputBorder: '#66707C',
+  text: '#F3F4F6',
+  textMuted: '#9CA5B0',
+  accent: '#FF8A24',
+  onAccent: '#1D0F02',
+  accentText: '#FFA352',
+  accentBackground: '#382A1E',
+  resultSurface: '#1E242B',
+  withinText: '#5FDB92',
+  withinBackground: '#143323',
+  aboveText: '#FF8B82',
+  aboveBackground: '#421A18',
+  belowText: '#8AB8FF',
+  belowBackground: '#15294A',
+  errorText: '#FF8B82',
+  errorBackground: '#421A18',
+  danger: '#BE2420',
+  onDanger: '#FFFFFF',
+  targetZone: '#34B56A',
+  gaugeTrack: '#3A434E',
+  scrim: 'rgba(0, 0, 0, 0.65)',
+  shadow: 'rgba(0, 0, 0, 0.4)',
+};
+
+export const COLORS: Record<ColorScheme, Colors> = { light: LIGHT_COLORS, dark: DARK_COLORS };
