@@ -12,6 +12,12 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'zod', message: "Import 'zod/v3'; the root adds about 0.5 MB of bytecode." },
+        { name: 'date-fns', message: 'Import by subpath; the root adds every function.' },
+        { name: '@expo/vector-icons', message: 'Import by subpath; the root adds every font.' },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
       'import/no-restricted-paths': [

@@ -4,7 +4,6 @@ import { useRequiredContext } from './use-required-context';
 
 import type { Services } from '@/lib/services';
 
-
 const ServicesContext = createContext<Services | undefined>(undefined);
 
 interface ServicesProviderProps {

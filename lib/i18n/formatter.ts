@@ -16,7 +16,6 @@ import { getDisplayUnits, type Quantity, type Unit, type UnitPreferences } from 
 import type { Target } from '@/lib/welding/target';
 import { roundHeatInput, roundTargetLimits } from '@/lib/welding/verdict-precision';
 
-
 type DateStyle = 'dayMonth' | 'short' | 'long' | 'monthYear' | 'dateTime';
 
 /** Formats SI values in the user's language and units. Digits are never grouped. */

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { HEAT_INPUT_UNITS, LENGTH_UNITS, SPEED_UNITS, UNIT_SETS } from '@/lib/units/units';
@@ -12,11 +12,11 @@ export const preferencesSchema = z.object({
   speedUnit: z.enum(SPEED_UNITS),
   heatInputUnit: z.enum(HEAT_INPUT_UNITS),
   /** Applies to results only, never to limits, k or readings. */
-  decimals: z.int().min(1).max(3),
+  decimals: z.number().int().min(1).max(3),
   heatInputBasis: z.enum(HEAT_INPUT_BASES),
   /** Until the user has chosen a basis, no target can be set. */
   hasChosenBasis: z.boolean(),
-  lastBackupAt: z.iso.datetime().optional(),
+  lastBackupAt: z.string().datetime().optional(),
   hasAcceptedArNotice: z.boolean(),
 });
 
@@ -31,7 +31,7 @@ export const INITIAL_PREFERENCES: Preferences = {
   hasAcceptedArNotice: false,
 };
 
-export const processDefaultsSchema = z.partialRecord(z.enum(PROCESSES), createQuantitySchema('k'));
+export const processDefaultsSchema = z.record(z.enum(PROCESSES), createQuantitySchema('k'));
 
 /** The user's default k by process. A process without an entry uses its standard value. */
 export type ProcessDefaults = z.infer<typeof processDefaultsSchema>;

@@ -3,7 +3,6 @@ import type { Pass } from './schemas';
 import type { HeatInputBasis } from '@/lib/welding/heat-input';
 import { getTargetBand } from '@/lib/welding/target';
 
-
 export interface VerdictCounts {
   outsideCount: number;
   /** Passes without a target. */

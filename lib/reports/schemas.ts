@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { calculationSchema } from '@/lib/welding/calculation';
 import { createQuantitySchema } from '@/lib/welding/readings';
@@ -21,9 +21,9 @@ export const LAYERS = ['root', 'fill', 'cap'] as const;
 export type Layer = (typeof LAYERS)[number];
 
 /** Ids become file names and storage keys, so nothing but a UUID is accepted. */
-export const idSchema = z.uuid();
+export const idSchema = z.string().uuid();
 
-const timestampSchema = z.iso.datetime();
+const timestampSchema = z.string().datetime();
 
 const passDetailsSchema = z.object({
   layer: z.enum(LAYERS).optional(),
@@ -46,8 +46,8 @@ export type Pass = z.infer<typeof passSchema>;
 export const photoSchema = z.object({
   id: idSchema,
   caption: z.string().max(TEXT_LIMITS.caption).optional(),
-  width: z.int().positive(),
-  height: z.int().positive(),
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
   takenAt: timestampSchema,
 });
 
@@ -56,7 +56,7 @@ export type Photo = z.infer<typeof photoSchema>;
 export const reportFieldsSchema = z.object({
   title: z.string().min(1).max(TEXT_LIMITS.title),
   /** A local calendar date, `YYYY-MM-DD`. */
-  weldDate: z.iso.date(),
+  weldDate: z.string().date(),
   description: z.string().max(TEXT_LIMITS.description),
   reference: z.string().max(TEXT_LIMITS.reference).optional(),
   initials: z.string().max(TEXT_LIMITS.initials).optional(),
@@ -67,7 +67,7 @@ export type ReportFields = z.infer<typeof reportFieldsSchema>;
 export const reportSchema = reportFieldsSchema.extend({
   id: idSchema,
   /** Starts at 1 and increases with every save. */
-  revision: z.int().positive(),
+  revision: z.number().int().positive(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   /** Present on a copy that a restore made because the stored report differed from the backup. */

@@ -1,5 +1,4 @@
-import type { z } from 'zod';
-
+import type { z } from 'zod/v3';
 
 import type { TaskQueue } from './task-queue';
 import { decodeVersionedJson, encodeVersionedJson } from './versioned-json';

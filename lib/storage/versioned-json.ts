@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 export const FORMAT_VERSION = 1;
 
-const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown() });
+const envelopeSchema = z.object({ version: z.number().int().positive(), data: z.unknown() });
 
 export type DecodeResult<Value> =
   { status: 'valid'; value: Value } | { status: 'invalid' } | { status: 'newerVersion' };

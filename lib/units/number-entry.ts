@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { parseNumber, type DecimalSeparator } from './parse-number';
 import { isWithinRange, type Range } from './range';

@@ -3,7 +3,6 @@ import { PROCESS_DEFINITIONS, type Process } from './processes';
 import type { Range } from '@/lib/units/range';
 import type { Quantity } from '@/lib/units/units';
 
-
 /** The valid input range of each quantity, in SI units. */
 export const INPUT_RANGES: Record<Quantity, Range> = {
   current: { min: 1, max: 2000 },

@@ -1,10 +1,9 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { INPUT_RANGES, type Parameter } from './parameters';
 
 import { isWithinRange } from '@/lib/units/range';
 import type { Quantity } from '@/lib/units/units';
-
 
 export const SPEED_MODES = ['speed', 'lengthTime', 'energy'] as const;
 
@@ -18,7 +17,7 @@ export const MODE_PARAMETERS: Record<SpeedMode, Parameter[]> = {
 };
 
 /** Returns the schema of an SI value within the input range of `quantity`. */
-export function createQuantitySchema(quantity: Quantity): z.ZodType<number, number> {
+export function createQuantitySchema(quantity: Quantity): z.ZodType<number> {
   return z.number().refine((value) => isWithinRange(value, INPUT_RANGES[quantity]));
 }
 

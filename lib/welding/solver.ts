@@ -1,4 +1,3 @@
-
 import { calculateHeatInputKjMm } from './heat-input';
 import type { Parameter } from './parameters';
 import type { Readings } from './readings';

@@ -4,7 +4,6 @@ import type { Target } from './target';
 import { getEntryError, getValidValue, type NumberEntry } from '@/lib/units/number-entry';
 import { compareToRange } from '@/lib/units/range';
 
-
 export interface TargetEntries {
   min: NumberEntry;
   max: NumberEntry;

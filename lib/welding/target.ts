@@ -1,9 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createQuantitySchema } from './readings';
 
 import { compareToRange, type Band } from '@/lib/units/range';
-
 
 export const targetSchema = z.object({
   targetMin: createQuantitySchema('heatInput').optional(),

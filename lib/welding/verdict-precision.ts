@@ -5,7 +5,6 @@ import { roundReading, type DisplayedNumber } from '@/lib/units/reading-precisio
 import { roundToDecimals } from '@/lib/units/rounding';
 import { convertFromSi, type Unit } from '@/lib/units/units';
 
-
 /** Enough to resolve any difference that the target comparison does not tolerate. */
 const MAX_RESULT_DECIMALS = 11;
 
