@@ -1,0 +1,87 @@
+import { createActivity, type Activity, type SharedFile } from './activity';
+import { FakeDatePickerView } from './fake-date-picker';
+import { createFakeDirectoryPicker } from './fake-directory-picker';
+import { createFakeDocumentExporter } from './fake-document-exporter';
+import { createFakeJpegEncoder } from './fake-jpeg-encoder';
+import { createFakePhotoPicker } from './fake-photo-picker';
+import { createMemoryFileStore, type FileContent } from './memory-file-store';
+import { createMemoryKeyValueStore } from './memory-key-value-store';
+import type { Scenario } from './scenario';
+
+import type { KeyValueStore, Services } from '@/lib/services';
+
+const DOCUMENT_URI = 'file:///documents/';
+
+/** The state of a simulated phone. Passing it to `createFakeServices` again restarts the app. */
+export interface FakeDevice {
+  values: Map<string, string>;
+  files: Map<string, FileContent>;
+  /** The content of the directory that the directory picker returns. */
+  externalFiles: Map<string, FileContent>;
+  scenario: Scenario;
+  activity: Activity;
+}
+
+interface FakeServicesOptions extends Partial<FakeDevice> {
+  pendingUris?: string[];
+  getFileUri?: (path: string) => string;
+  createImageUri?: (imageIndex: number) => Promise<string>;
+  onShare?: (file: SharedFile) => void;
+}
+
+export type FakeServices = Services & FakeDevice;
+
+function createFakeKeyValueStore(values: Map<string, string>, scenario: Scenario): KeyValueStore {
+  const store = createMemoryKeyValueStore({ values });
+  return {
+    ...store,
+    async getItem(key) {
+      if (scenario.keyValueReadFailure) throw new Error(`Simulated read failure: key=${key}`);
+      return store.getItem(key);
+    },
+    async setItem(key, value) {
+      if (scenario.diskFull) throw new Error('database or disk is full (SQLITE_FULL)');
+      return store.setItem(key, value);
+    },
+  };
+}
+
+/** Needs no DOM. `createFakeServices(previousServices)` keeps the stored data and the scenario. */
+export function createFakeServices({
+  values = new Map(),
+  files = new Map(),
+  externalFiles = new Map(),
+  scenario = {},
+  activity = createActivity(),
+  pendingUris,
+  getFileUri = (path) => DOCUMENT_URI + path,
+  createImageUri,
+  onShare,
+}: FakeServicesOptions = {}): FakeServices {
+  return {
+    values,
+    files,
+    externalFiles,
+    scenario,
+    activity,
+    keyValueStore: createFakeKeyValueStore(values, scenario),
+    fileStore: createMemoryFileStore({
+      files,
+      isDiskFull: () => scenario.diskFull === true,
+      getUri: getFileUri,
+    }),
+    directoryPicker: createFakeDirectoryPicker(externalFiles, scenario),
+    photoPicker: createFakePhotoPicker({ scenario, activity, pendingUris, createImageUri }),
+    jpegEncoder: createFakeJpegEncoder(
+      (uri) => uri.startsWith(DOCUMENT_URI) && !files.has(uri.slice(DOCUMENT_URI.length)),
+    ),
+    documentExporter: createFakeDocumentExporter(scenario, (file) => {
+      activity.sharedFiles.push(file);
+      onShare?.(file);
+    }),
+    datePicker: { View: FakeDatePickerView, presentation: 'inline' },
+    async openSystemSettings() {
+      activity.systemSettingsOpenCount += 1;
+    },
+  };
+}

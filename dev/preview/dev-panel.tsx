@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { COMMANDS, type CommandArguments } from './commands';
+import { COLOR_SCHEMES, type PreviewSettings } from './preview-query';
+
+import { SCENARIO_FLAGS, SCENARIO_LABELS } from '@/dev/fakes/scenario';
+
+interface DevPanelProps {
+  settings: PreviewSettings;
+  onChangeSetting(name: string, value: string): void;
+  onRestart(commands: CommandArguments): void;
+}
+
+export function DevPanel({ settings, onChangeSetting, onRestart }: DevPanelProps): ReactElement {
+  return (
+    <aside className="dev-panel">
+      <header>
+        <h1>Arcjoule</h1>
+        <p>
+          The phone app, with stand-ins for the camera, files and sharing. Hover over a control to
+          see its URL parameter.
+        </p>
+      </header>
+
+      <h2>Appearance</h2>
+      <div className="segments">
+        {COLOR_SCHEMES.map((scheme) => (
+          <button
+            key={scheme}
+            title={`?colorScheme=${scheme}`}
+            aria-pressed={settings.colorScheme === scheme}
+            onClick={() => onChangeSetting('colorScheme', scheme)}
+          >
+            {scheme}
+          </button>
+        ))}
+      </div>
+
+      <h2>Stored data</h2>
+      <div className="commands">
+        <button onClick={() => onRestart({})}>Restart app</button>
+        {Object.entries(COMMANDS).map(([name, { label, argument = 1 }]) => (
+          <button
+            key={name}
+            title={`?${name}=${argument}`}
+            onClick={() => onRestart({ [name]: argument })}
+          >
+            {label}
+          </button>
+        ))}
+      </div>
+
+      <h2>Failure states</h2>
+      <div className="flags">
+        {SCENARIO_FLAGS.map((flag) => (
+          <label key={flag} title={`?${flag}=1`}>
+            {SCENARIO_LABELS[flag]}
+            <input
+              type="checkbox"
+              checked={settings.scenario[flag]}
+              onChange={({ target }) => onChangeSetting(flag, target.checked ? '1' : '0')}
+            />
+          </label>
+        ))}
+      </div>
+    </aside>
+  );
+}
