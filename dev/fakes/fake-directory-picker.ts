@@ -1,11 +1,18 @@
+import { createMemoryDirectory } from './memory-directory';
 import type { FileContent } from './memory-file-store';
 import type { Scenario } from './scenario';
 
 import type { DirectoryPicker } from '@/lib/services';
 
 export function createFakeDirectoryPicker(
-  _externalFiles: Map<string, FileContent>,
-  _scenario: Scenario,
+  externalFiles: Map<string, FileContent>,
+  scenario: Scenario,
 ): DirectoryPicker {
-  return { pickDirectory: async () => undefined };
+  return {
+    async pickDirectory() {
+      if (scenario.directoryCancelled) return undefined;
+      const files = scenario.notABackup ? new Map([['invoice.txt', 'Filler wire']]) : externalFiles;
+      return createMemoryDirectory({ files, isDiskFull: () => scenario.diskFull === true });
+    },
+  };
 }

@@ -21,7 +21,7 @@ interface PreviewAppProps {
 }
 
 async function startServices(commands: CommandArguments): Promise<BrowserServices> {
-  const services = await createBrowserServices({});
+  const services = await createBrowserServices();
   await runCommands(services, commands);
   await services.flush();
 

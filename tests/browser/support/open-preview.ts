@@ -51,12 +51,12 @@ export async function openPreview({
   const page = await context.newPage();
 
   const waitUntilStarted = () =>
-    page.waitForFunction(() => (window[0] ?? window).previewServices !== undefined, undefined, {
+    page.waitForFunction(() => window.previewServices ?? window[0]?.previewServices, undefined, {
       timeout: START_TIMEOUT_MS,
     });
 
   async function navigate(nextRoute, nextQuery = {}) {
-    await page.evaluate(() => (window[0] ?? window).previewServices?.flush());
+    await page.evaluate(() => (window.previewServices ?? window[0]?.previewServices)?.flush());
     await page.goto(`${origin}${nextRoute}?${new URLSearchParams(nextQuery)}`);
     await waitUntilStarted();
   }
