@@ -6,7 +6,12 @@ import { idSchema, reportSchema, type Report } from './schemas';
 
 const countSchema = z.number().int().nonnegative();
 
+/** `z.string().datetime()` compiles its pattern on every call, which slows the list's first load. */
+const timestampSchema = z.string().regex(z.datetimeRegex({}));
+
 export const reportEntrySchema = reportSchema.omit({ passes: true, photos: true }).extend({
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
   passCount: countSchema,
   outsideCount: countSchema,
   uncheckedCount: countSchema,
