@@ -40,7 +40,10 @@ export interface PassChart {
   bars: ChartBar[];
   /** `x` is the middle of the text. */
   passLabels: ChartLabel[];
-  /** `x` is the start of the text. Of two labels that would overlap, only one is included. */
+  /**
+   * `x` is the start of the text. Of two labels that would overlap, only one is included. If no
+   * pass has a target, the highest heat input is labelled instead, to give the bars a scale.
+   */
   limitLabels: ChartLabel[];
 }
 
@@ -133,7 +136,11 @@ export function createPassChart(
 ): PassChart {
   const { width, height, fontSize } = layout;
   const runs = groupTargetRuns(passes);
-  const limits = listLimits(runs, formatter);
+  const scaleMaxKjMm = getScaleMaxKjMm(passes);
+  const limits =
+    runs.length === 0 && passes.length > 0
+      ? [{ valueKjMm: scaleMaxKjMm, text: formatter.formatHeatInput(scaleMaxKjMm) }]
+      : listLimits(runs, formatter);
   const limitWidths = limits.map(({ text }) => text.length * DIGIT_WIDTH_EM + LABEL_GAP_EM);
 
   const plotLeft = Math.max(0, ...limitWidths) * fontSize;
@@ -141,7 +148,6 @@ export function createPassChart(
   const plotBottom = height - (DIGIT_HEIGHT_EM + LABEL_GAP_EM) * fontSize - 1;
   const slotWidth = (width - plotLeft) / passes.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * BAR_WIDTH_FRACTION);
-  const scaleMaxKjMm = getScaleMaxKjMm(passes);
 
   function getY(valueKjMm: number): number {
     return plotBottom - (valueKjMm / scaleMaxKjMm) * (plotBottom - plotTop);

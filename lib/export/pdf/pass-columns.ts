@@ -1,11 +1,11 @@
 import type { ExportContext } from '../export-context';
 import { formatArcEnergy, formatParameter, formatSpeed, formatTemperature } from '../pass-values';
 
-import type { Pass } from '@/lib/reports/schemas';
+import { LAYERS, type Pass } from '@/lib/reports/schemas';
 import type { Band } from '@/lib/units/range';
 import type { Quantity } from '@/lib/units/units';
 import { hasNonStandardK } from '@/lib/welding/calculation';
-import { PROCESS_DEFINITIONS } from '@/lib/welding/processes';
+import { PROCESS_DEFINITIONS, PROCESSES } from '@/lib/welding/processes';
 import { getTargetBand, hasTarget } from '@/lib/welding/target';
 
 export interface PassColumn {
@@ -16,16 +16,17 @@ export interface PassColumn {
   cells: string[];
 }
 
-const VERDICT_SYMBOLS: Record<Band, string> = { below: '▼', within: '✓', above: '▲' };
-
 /** Returns the columns of the pass table, without those that are empty for every pass. */
 export function createPassColumns(passes: Pass[], { t, formatter }: ExportContext): PassColumn[] {
-  // Whole groups are looked up once, because `t` is too slow to call for every cell.
-  const labels = t('pdf.columns', { returnObjects: true });
-  const verdicts = t('pdf.verdicts', { returnObjects: true });
-  const quantities = t('quantities', { returnObjects: true });
-  const processes = t('processes', { returnObjects: true });
-  const layers = t('layers', { returnObjects: true });
+  // Repeated texts are looked up once, because `t` is too slow to call for every cell.
+  const layerTexts = new Map(LAYERS.map((layer) => [layer, t(`layers.${layer}`)]));
+  const processNames = new Map(PROCESSES.map((process) => [process, t(`processes.${process}.name`)]));
+  const verdictTexts: Record<Band | 'none', string> = {
+    below: `▼ ${t('pdf.verdicts.below')}`,
+    within: `✓ ${t('pdf.verdicts.within')}`,
+    above: `▲ ${t('pdf.verdicts.above')}`,
+    none: t('pdf.verdicts.none'),
+  };
 
   function createTextColumn(
     label: string,
@@ -44,7 +45,7 @@ export function createPassColumns(passes: Pass[], { t, formatter }: ExportContex
   }
 
   function formatProcess({ process }: Pass): string {
-    return `${processes[process].name} ${PROCESS_DEFINITIONS[process].isoNumber}`;
+    return `${processNames.get(process)} ${PROCESS_DEFINITIONS[process].isoNumber}`;
   }
 
   function formatK(pass: Pass): string {
@@ -53,35 +54,34 @@ export function createPassColumns(passes: Pass[], { t, formatter }: ExportContex
   }
 
   function formatVerdict(pass: Pass): string {
-    const band = getTargetBand(pass.heatInputKjMm, pass);
-    return band ? `${VERDICT_SYMBOLS[band]} ${verdicts[band]}` : verdicts.none;
+    return verdictTexts[getTargetBand(pass.heatInputKjMm, pass) ?? 'none'];
   }
 
-  const heatInputColumn = createNumberColumn(quantities.heatInput, 'heatInput', (pass) =>
+  const heatInputColumn = createNumberColumn(t('quantities.heatInput'), 'heatInput', (pass) =>
     formatter.formatHeatInput(pass.heatInputKjMm, pass),
   );
   const verdictCells = passes.some(hasTarget) ? passes.map(formatVerdict) : [];
   const columns: PassColumn[] = [
-    createTextColumn(labels.number, (_pass, index) => String(index + 1)),
-    createTextColumn(layers.label, (pass) => (pass.layer ? layers[pass.layer] : '')),
-    createTextColumn(processes.label, formatProcess),
-    createNumberColumn(quantities.current, 'current', (pass) =>
+    createTextColumn(t('pdf.columns.number'), (_pass, index) => String(index + 1)),
+    createTextColumn(t('layers.label'), ({ layer }) => (layer && layerTexts.get(layer)) ?? ''),
+    createTextColumn(t('processes.label'), formatProcess),
+    createNumberColumn(t('quantities.current'), 'current', (pass) =>
       formatParameter(pass, 'currentA', formatter),
     ),
-    createNumberColumn(quantities.voltage, 'voltage', (pass) =>
+    createNumberColumn(t('quantities.voltage'), 'voltage', (pass) =>
       formatParameter(pass, 'voltageV', formatter),
     ),
-    createNumberColumn(labels.speed, 'speed', (pass) => formatSpeed(pass, formatter)),
-    createNumberColumn(labels.temperature, 'temperature', (pass) =>
+    createNumberColumn(t('pdf.columns.speed'), 'speed', (pass) => formatSpeed(pass, formatter)),
+    createNumberColumn(t('pdf.columns.temperature'), 'temperature', (pass) =>
       formatTemperature(pass, formatter),
     ),
-    createNumberColumn(quantities.arcEnergy, 'heatInput', (pass) =>
+    createNumberColumn(t('quantities.arcEnergy'), 'heatInput', (pass) =>
       formatArcEnergy(pass, formatter),
     ),
     createNumberColumn('k', 'k', formatK),
     { ...heatInputColumn, className: 'heat-input' },
-    createNumberColumn(labels.target, 'heatInput', (pass) => formatter.formatTarget(pass)),
-    { label: labels.result, className: 'verdict', cells: verdictCells },
+    createNumberColumn(t('pdf.columns.target'), 'heatInput', (pass) => formatter.formatTarget(pass)),
+    { label: t('pdf.columns.result'), className: 'verdict', cells: verdictCells },
   ];
   return columns.filter((column) => column.cells.some((cell) => cell !== ''));
 }

@@ -19,14 +19,14 @@ const RAW_PARAMETERS = ['energyKj', 'lengthMm', 'timeS'] as const;
 
 /** Returns the second line of each row: the readings that have no column, or an empty string. */
 function formatRawReadings(passes: Pass[], { t, formatter }: ExportContext): string[] {
-  const quantities = t('quantities', { returnObjects: true });
+  const labels = { energyKj: t('quantities.energy'), lengthMm: t('quantities.length'), timeS: t('quantities.time') };
   const arMark = t('pdf.arMark');
   return passes.map((pass) =>
     RAW_PARAMETERS.flatMap((parameter) => {
       const value = formatParameter(pass, parameter, formatter);
       if (value === '') return [];
       const quantity = PARAMETER_QUANTITIES[parameter];
-      const text = `${quantities[quantity]} ${formatter.appendUnit(value, quantity)}`;
+      const text = `${labels[parameter]} ${formatter.appendUnit(value, quantity)}`;
       return parameter === 'lengthMm' && hasArLength(pass.readings) ? `${text} (${arMark})` : text;
     }).join(' · '),
   );

@@ -33,6 +33,7 @@ header { display: flex; align-items: flex-end; justify-content: space-between; g
 
 svg { display: block; width: 100%; margin-top: 6pt; overflow: visible; fill: ${colors.textMuted}; }
 svg .zone { fill: ${colors.withinBackground}; stroke: ${colors.targetZone}; stroke-width: 0.4; }
+svg .baseline { stroke: ${colors.gaugeTrack}; stroke-width: 0.5; }
 svg .above { fill: ${colors.aboveText}; }
 svg .below { fill: ${colors.belowText}; }
 

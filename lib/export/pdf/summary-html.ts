@@ -23,7 +23,7 @@ function renderMarker({ x, y, width, verdict }: ChartBar): Markup {
   const topY = bottomY - MARKER_SIZE_PT;
   const [tipY, baseY] = verdict === 'above' ? [topY, bottomY] : [bottomY, topY];
   const baseX = centerX - MARKER_SIZE_PT / 2;
-  return markup`<path d="M${centerX} ${tipY}L${baseX} ${baseY}h${MARKER_SIZE_PT}z"/>`;
+  return markup`<path class="marker" d="M${centerX} ${tipY}L${baseX} ${baseY}h${MARKER_SIZE_PT}z"/>`;
 }
 
 function renderBar(bar: ChartBar): Markup {
@@ -46,7 +46,9 @@ export function renderChart(passes: Pass[], widthPt: number, { formatter }: Expo
     ({ x, y, width, height }) =>
       markup`<rect class="zone" x="${x}" y="${y}" width="${width}" height="${height}"/>`,
   );
+  const baselineY = Math.max(...chart.bars.map((bar) => bar.y + bar.height));
   return markup`<svg viewBox="0 0 ${layout.width} ${layout.height}" font-size="${layout.fontSize}">
+    <path class="baseline" d="M0 ${baselineY}H${widthPt}"/>
     ${zones}
     ${chart.bars.map(renderBar)}
     ${chart.limitLabels.map(renderLabel)}

@@ -9,8 +9,10 @@ const MAX_FONT_SIZE_PT = 8.5;
 /** An upper estimate of the mean character width in the system fonts. */
 const CHARACTER_WIDTH_EM = 0.58;
 const CELL_PADDING_EM = 0.9;
-/** A longer word in a header is hyphenated. */
-const MAX_HEADER_WORD_LENGTH = 10;
+/** A header with more characters wraps, and is hyphenated if it is one word. */
+const MAX_HEADER_LINE_LENGTH = 12;
+/** Headers are set smaller than cells. */
+const HEADER_SCALE = 0.85;
 /** CJK characters and the verdict symbols are about twice as wide as a digit. */
 const WIDE_CHARACTER_PATTERN = /[\u2500-\uffff]/g;
 
@@ -19,9 +21,8 @@ function estimateLength(text: string): number {
 }
 
 function estimateWidthEm({ label, unit = '', cells }: PassColumn): number {
-  const headerWordLength = Math.max(...label.split(/[\s\u00ad]/).map(estimateLength));
   const length = Math.max(
-    Math.min(headerWordLength, MAX_HEADER_WORD_LENGTH),
+    Math.min(estimateLength(label), MAX_HEADER_LINE_LENGTH) * HEADER_SCALE,
     ...[unit, ...new Set(cells)].map(estimateLength),
   );
   return length * CHARACTER_WIDTH_EM + CELL_PADDING_EM;
