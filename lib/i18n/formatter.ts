@@ -49,7 +49,7 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
   const { decimalSeparator } = LANGUAGE_DEFINITIONS[language];
   const units = getDisplayUnits(options);
   // Labels are looked up once, because a 200-pass export needs thousands of them.
-  const unitLabels = t('units', { returnObjects: true });
+  const unitLabels = new Map<Unit, string>();
 
   function formatNumber(number: DisplayedNumber): string {
     return number.value.toFixed(number.decimals).replace('.', decimalSeparator);
@@ -57,7 +57,10 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
 
   function getUnitLabel(quantity: Quantity): string {
     const unit = units[quantity];
-    return unit === 'ratio' ? '' : unitLabels[unit];
+    if (unit === 'ratio') return '';
+    const label = unitLabels.get(unit) ?? t(`units.${unit}`);
+    unitLabels.set(unit, label);
+    return label;
   }
 
   function formatTarget(target: Target): string {

@@ -1,6 +1,6 @@
 import { getTargetBand, type Target } from './target';
 
-import { compareToRange } from '@/lib/units/range';
+import { compareToRange, type Band } from '@/lib/units/range';
 import { roundReading, type DisplayedNumber } from '@/lib/units/reading-precision';
 import { roundToDecimals } from '@/lib/units/rounding';
 import { convertFromSi, type Unit } from '@/lib/units/units';
@@ -15,11 +15,27 @@ interface DisplayedLimits {
 
 /** Converts the limits for display. Rounding is inward, so a displayed limit is itself on target. */
 export function roundTargetLimits({ targetMin, targetMax }: Target, unit: Unit): DisplayedLimits {
-  const [minMode, maxMode] = targetMin === targetMax ? [] : (['ceil', 'floor'] as const);
-  return {
-    min: targetMin === undefined ? undefined : roundReading(targetMin, unit, minMode),
-    max: targetMax === undefined ? undefined : roundReading(targetMax, unit, maxMode),
-  };
+  const min = targetMin === undefined ? undefined : roundReading(targetMin, unit, 'ceil');
+  const max = targetMax === undefined ? undefined : roundReading(targetMax, unit, 'floor');
+  if (targetMin === undefined || !min || !max || min.value <= max.value) return { min, max };
+
+  // The target is narrower than the displayed precision, so inward rounding reversed its limits.
+  const limit = roundReading(targetMin, unit);
+  return { min: limit, max: limit };
+}
+
+/** Returns the displayed number nearest to `exactValue` that has the verdict `band`. */
+function clampToBand(
+  exactValue: number,
+  band: Band,
+  { min, max }: DisplayedLimits,
+): DisplayedNumber | undefined {
+  if (band === 'within') return min && exactValue < min.value ? min : max;
+  const limit = band === 'below' ? min : max;
+  if (!limit) return undefined;
+  const decimals = limit.decimals + 1;
+  const offset = (band === 'below' ? -1 : 1) * 10 ** -decimals;
+  return { value: roundToDecimals(limit.value + offset, decimals), decimals };
 }
 
 /**
@@ -41,6 +57,6 @@ export function roundHeatInput(
     const value = roundToDecimals(exactValue, decimals);
     if (value !== 0 && compareToRange(value, displayedRange) === band) return { value, decimals };
   }
-  // The value lies between a converted limit and its rounded form, so it is displayed like one.
-  return roundReading(heatInputKjMm, unit);
+  // The value lies between a converted limit and its rounded form, where no digit count helps.
+  return clampToBand(exactValue, band, limits) ?? roundReading(heatInputKjMm, unit);
 }

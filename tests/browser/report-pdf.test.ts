@@ -7,7 +7,11 @@ import { LANGUAGES } from '@/lib/i18n/languages';
 import { INITIAL_PREFERENCES } from '@/lib/preferences/schemas';
 import { UNIT_SETS } from '@/lib/units/units';
 import { createTestFormatter } from '@/tests/support/create-test-formatter';
-import { buildLargestReport, buildOrdinaryReport, buildVariedPasses } from '@/tests/support/export-reports';
+import {
+  buildLargestReport,
+  buildOrdinaryReport,
+  buildVariedPasses,
+} from '@/tests/support/export-reports';
 import { buildPass, buildPhoto, buildReport } from '@/tests/support/report-builders';
 
 const PASS_ROW_PATTERN = /^ ?(\d+) (?:Root|Fill|Cap) /gm;
@@ -25,7 +29,9 @@ describe('an ordinary report', () => {
 
   beforeAll(async () => {
     const report = buildOrdinaryReport();
-    pdf = await printReport(browser, 'ordinary', report, { availablePhotos: report.photos.slice(0, 2) });
+    pdf = await printReport(browser, 'ordinary', report, {
+      availablePhotos: report.photos.slice(0, 2),
+    });
   });
 
   test.each([
@@ -74,7 +80,10 @@ describe.each(['DE', 'US'])('the largest report in region %s', (regionCode) => {
 
   beforeAll(async () => {
     const context = createTestFormatter(UNIT_SETS[regionCode === 'US' ? 'in' : 'mm']);
-    pdf = await printReport(browser, `largest-${regionCode}`, buildLargestReport(), { regionCode, context });
+    pdf = await printReport(browser, `largest-${regionCode}`, buildLargestReport(), {
+      regionCode,
+      context,
+    });
   });
 
   test('lists all 200 passes in order', () => {
@@ -118,29 +127,51 @@ test.each(LANGUAGES)('the table with every column fits the page in %s', async (l
 test.each([
   ['de', 'Zwischenlagentemperatur', 'Wärmeeinbringung', 'Wurzellage', 'Unterschritten'],
   ['ru', 'Межслойная температура', 'Тепловложение', 'Облицовочный', 'Ниже допуска'],
-])('the table fits the page with unabbreviated %s terms', async (language, longHeader, header, root, below) => {
-  const i18n = createI18n(language);
-  const terms = {
-    quantities: { current: header, voltage: header, arcEnergy: header, heatInput: header },
-    layers: { root },
-    pdf: { columns: { speed: longHeader, temperature: longHeader }, verdicts: { below } },
-  };
-  // A separate language code keeps the shared catalogue objects unmodified.
-  i18n.addResourceBundle(`${language}-XX`, 'translation', terms);
-  const t = i18n.getFixedT(`${language}-XX`);
-  const context = { t, formatter: createFormatter(t, { ...INITIAL_PREFERENCES, language }) };
-  const report = buildReport({ passes: buildVariedPasses(8) });
+])(
+  'the table fits the page with unabbreviated %s terms',
+  async (language, longHeader, header, root, below) => {
+    const i18n = createI18n(language);
+    const terms = {
+      layers: { root },
+      pdf: {
+        columns: {
+          current: header,
+          voltage: header,
+          arcEnergy: header,
+          heatInput: header,
+          speed: longHeader,
+          temperature: longHeader,
+        },
+        verdicts: { below },
+      },
+    };
+    // A separate language code keeps the shared catalogue objects unmodified.
+    i18n.addResourceBundle(`${language}-XX`, 'translation', terms);
+    const t = i18n.getFixedT(`${language}-XX`);
+    const context = { t, formatter: createFormatter(t, { ...INITIAL_PREFERENCES, language }) };
+    const report = buildReport({ passes: buildVariedPasses(8) });
 
-  const pdf = await printReport(browser, `long-terms-${language}`, report, { context });
+    const pdf = await printReport(browser, `long-terms-${language}`, report, { context });
 
-  expect(pdf.text).toContain(below);
-  expect(pdf.overflowingTexts).toEqual([]);
-});
+    expect(pdf.text).toContain(below);
+    expect(pdf.overflowingTexts).toEqual([]);
+  },
+);
 
 test('non-Latin text prints as typed', async () => {
-  const texts = ['クレーンブーム溶接', 'Стыковой шов, разделка кромок', '焊道外观合格', '용접부 사진'];
+  const texts = [
+    'クレーンブーム溶接',
+    'Стыковой шов, разделка кромок',
+    '焊道外观合格',
+    '용접부 사진',
+  ];
   const [title, description, note, caption] = texts;
-  const report = buildReport({ title, description, passes: [buildPass({ note })], photos: [buildPhoto({ caption })] });
+  const report = buildReport({
+    title,
+    description,
+    passes: [buildPass({ note })],
+    photos: [buildPhoto({ caption })],
+  });
 
   const pdf = await printReport(browser, 'non-latin', report);
 

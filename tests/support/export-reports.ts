@@ -12,11 +12,21 @@ export const LENGTH_TIME_READINGS = {
   timeS: 80,
 };
 
-export const ENERGY_READINGS = { speedMode: 'energy', energyKj: 180, lengthMm: 150, lengthSource: 'ar' };
+export const ENERGY_READINGS = {
+  speedMode: 'energy',
+  energyKj: 180,
+  lengthMm: 150,
+  lengthSource: 'ar',
+};
 
 /** Returns a pass at 25 V, 300 mm/min and k = 0.8, for which 250 A is 1 kJ/mm. */
 export function buildPassWithHeatInput(heatInputKjMm, overrides = {}) {
-  const readings = { speedMode: 'speed', currentA: heatInputKjMm * 250, voltageV: 25, speedMmMin: 300 };
+  const readings = {
+    speedMode: 'speed',
+    currentA: heatInputKjMm * 250,
+    voltageV: 25,
+    speedMmMin: 300,
+  };
   return buildPass({ readings, ...overrides });
 }
 

@@ -20,7 +20,9 @@ export interface PassColumn {
 export function createPassColumns(passes: Pass[], { t, formatter }: ExportContext): PassColumn[] {
   // Repeated texts are looked up once, because `t` is too slow to call for every cell.
   const layerTexts = new Map(LAYERS.map((layer) => [layer, t(`layers.${layer}`)]));
-  const processNames = new Map(PROCESSES.map((process) => [process, t(`processes.${process}.name`)]));
+  const processNames = new Map(
+    PROCESSES.map((process) => [process, t(`processes.${process}.name`)]),
+  );
   const verdictTexts: Record<Band | 'none', string> = {
     below: `▼ ${t('pdf.verdicts.below')}`,
     within: `✓ ${t('pdf.verdicts.within')}`,
@@ -57,7 +59,7 @@ export function createPassColumns(passes: Pass[], { t, formatter }: ExportContex
     return verdictTexts[getTargetBand(pass.heatInputKjMm, pass) ?? 'none'];
   }
 
-  const heatInputColumn = createNumberColumn(t('quantities.heatInput'), 'heatInput', (pass) =>
+  const heatInputColumn = createNumberColumn(t('pdf.columns.heatInput'), 'heatInput', (pass) =>
     formatter.formatHeatInput(pass.heatInputKjMm, pass),
   );
   const verdictCells = passes.some(hasTarget) ? passes.map(formatVerdict) : [];
@@ -65,22 +67,24 @@ export function createPassColumns(passes: Pass[], { t, formatter }: ExportContex
     createTextColumn(t('pdf.columns.number'), (_pass, index) => String(index + 1)),
     createTextColumn(t('layers.label'), ({ layer }) => (layer && layerTexts.get(layer)) ?? ''),
     createTextColumn(t('processes.label'), formatProcess),
-    createNumberColumn(t('quantities.current'), 'current', (pass) =>
+    createNumberColumn(t('pdf.columns.current'), 'current', (pass) =>
       formatParameter(pass, 'currentA', formatter),
     ),
-    createNumberColumn(t('quantities.voltage'), 'voltage', (pass) =>
+    createNumberColumn(t('pdf.columns.voltage'), 'voltage', (pass) =>
       formatParameter(pass, 'voltageV', formatter),
     ),
     createNumberColumn(t('pdf.columns.speed'), 'speed', (pass) => formatSpeed(pass, formatter)),
     createNumberColumn(t('pdf.columns.temperature'), 'temperature', (pass) =>
       formatTemperature(pass, formatter),
     ),
-    createNumberColumn(t('quantities.arcEnergy'), 'heatInput', (pass) =>
+    createNumberColumn(t('pdf.columns.arcEnergy'), 'heatInput', (pass) =>
       formatArcEnergy(pass, formatter),
     ),
     createNumberColumn('k', 'k', formatK),
     { ...heatInputColumn, className: 'heat-input' },
-    createNumberColumn(t('pdf.columns.target'), 'heatInput', (pass) => formatter.formatTarget(pass)),
+    createNumberColumn(t('pdf.columns.target'), 'heatInput', (pass) =>
+      formatter.formatTarget(pass),
+    ),
     { label: t('pdf.columns.result'), className: 'verdict', cells: verdictCells },
   ];
   return columns.filter((column) => column.cells.some((cell) => cell !== ''));

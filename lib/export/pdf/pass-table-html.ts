@@ -19,7 +19,11 @@ const RAW_PARAMETERS = ['energyKj', 'lengthMm', 'timeS'] as const;
 
 /** Returns the second line of each row: the readings that have no column, or an empty string. */
 function formatRawReadings(passes: Pass[], { t, formatter }: ExportContext): string[] {
-  const labels = { energyKj: t('quantities.energy'), lengthMm: t('quantities.length'), timeS: t('quantities.time') };
+  const labels = {
+    energyKj: t('quantities.energy'),
+    lengthMm: t('quantities.length'),
+    timeS: t('quantities.time'),
+  };
   const arMark = t('pdf.arMark');
   return passes.map((pass) =>
     RAW_PARAMETERS.flatMap((parameter) => {

@@ -10,7 +10,10 @@ const PX_PER_PT = 96 / 72;
 
 /** Runs in the page. The circle shows whether a photo was stretched. */
 function drawJpegBase64({ width, height }) {
-  const canvas = Object.assign(document.createElement('canvas'), { width: width / 2, height: height / 2 });
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: width / 2,
+    height: height / 2,
+  });
   const context = canvas.getContext('2d');
   context.fillStyle = '#59606A';
   context.fillRect(0, 0, canvas.width, canvas.height);
@@ -49,11 +52,18 @@ export async function printReport(browser, name, report, options = {}) {
   await page.pdf({ path: pdfPath, preferCSSPageSize: true });
   await page.close();
 
-  const text = execFileSync('pdftotext', ['-layout', pdfPath, '-'], { encoding: 'utf8' }).replace(/[ \u00a0\u2002]+/g, ' ');
+  const text = execFileSync('pdftotext', ['-layout', pdfPath, '-'], { encoding: 'utf8' }).replace(
+    /[ \u00a0\u2002]+/g,
+    ' ',
+  );
   const imageList = execFileSync('pdfimages', ['-list', pdfPath], { encoding: 'utf8' });
-  const images = imageList.trim().split('\n').slice(2).map((line) => {
-    const [horizontalPpi, verticalPpi] = line.trim().split(/\s+/).slice(12, 14).map(Number);
-    return { horizontalPpi, verticalPpi };
-  });
+  const images = imageList
+    .trim()
+    .split('\n')
+    .slice(2)
+    .map((line) => {
+      const [horizontalPpi, verticalPpi] = line.trim().split(/\s+/).slice(12, 14).map(Number);
+      return { horizontalPpi, verticalPpi };
+    });
   return { text, pages: text.split('\f').slice(0, -1), images, overflowingTexts, requestedUrls };
 }

@@ -34,7 +34,9 @@ test.each([
 
   await exportReport(request);
 
-  expect(sharedFiles).toMatchObject([{ kind, fileName: `2026-03-02 Crane boom, joint B4.${kind}` }]);
+  expect(sharedFiles).toMatchObject([
+    { kind, fileName: `2026-03-02 Crane boom, joint B4.${kind}` },
+  ]);
 });
 
 test.each([exportReportPdf, exportReportCsv])('%p rejects on a failure', async (exportReport) => {
@@ -72,7 +74,9 @@ test('encodes one photo at a time, at 1024 px', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   const [firstPath] = files.keys();
-  expect(services.jpegEncoder.encodeBase64.mock.calls).toEqual([[services.fileStore.getUri(firstPath), 1024]]);
+  expect(services.jpegEncoder.encodeBase64.mock.calls).toEqual([
+    [services.fileStore.getUri(firstPath), 1024],
+  ]);
 });
 
 test('counts missing photos', async () => {
@@ -92,7 +96,10 @@ test('counts an undecodable photo as missing', async () => {
 test('reports progress after each photo and after printing', async () => {
   const fractions = [];
 
-  await exportReportPdf({ ...setUpExport().request, onProgress: (fraction) => fractions.push(fraction) });
+  await exportReportPdf({
+    ...setUpExport().request,
+    onProgress: (fraction) => fractions.push(fraction),
+  });
 
   expect(fractions).toEqual([0, 0.25, 0.5, 0.75, 1]);
 });

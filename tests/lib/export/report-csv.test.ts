@@ -3,7 +3,12 @@ import { parse } from 'papaparse';
 import { buildReportCsv } from '@/lib/export/report-csv';
 import { UNIT_SETS } from '@/lib/units/units';
 import { createTestFormatter } from '@/tests/support/create-test-formatter';
-import { buildPassWithHeatInput, buildVariedPasses, ENERGY_READINGS, LENGTH_TIME_READINGS } from '@/tests/support/export-reports';
+import {
+  buildPassWithHeatInput,
+  buildVariedPasses,
+  ENERGY_READINGS,
+  LENGTH_TIME_READINGS,
+} from '@/tests/support/export-reports';
 import { buildPass, buildReport } from '@/tests/support/report-builders';
 
 function buildCsv(reportOverrides, preferences) {
@@ -23,7 +28,11 @@ test('a report without passes has only the header row', () => {
 });
 
 test('has one row for each pass, in order', () => {
-  expect(readRows({ passes: buildVariedPasses(3) }).map((row) => row.Pass)).toEqual(['1', '2', '3']);
+  expect(readRows({ passes: buildVariedPasses(3) }).map((row) => row.Pass)).toEqual([
+    '1',
+    '2',
+    '3',
+  ]);
 });
 
 test('a row has every field of its pass, in the displayed units', () => {
@@ -74,7 +83,11 @@ test('a row has every field of its pass, in the displayed units', () => {
 test('a pass in energy mode has its energy and no electrical readings', () => {
   const [row] = readRows({ passes: [buildPass({ readings: ENERGY_READINGS })] });
 
-  expect(row).toMatchObject({ 'Energy (kJ)': '180', 'Current (A)': '', 'Travel speed (mm/min)': '' });
+  expect(row).toMatchObject({
+    'Energy (kJ)': '180',
+    'Current (A)': '',
+    'Travel speed (mm/min)': '',
+  });
 });
 
 test('a heat input has the digits that its verdict needs', () => {
@@ -94,15 +107,30 @@ test.each([
 test.each([
   ['en', -5, ',-5,'],
   ['de', -5.5, ';-5,5;'],
-])('a negative temperature stays a number in %s', (language, interpassTemperatureC, expectedText) => {
-  expect(buildCsv({ passes: [buildPass({ interpassTemperatureC })] }, { language })).toContain(expectedText);
-});
+])(
+  'a negative temperature stays a number in %s',
+  (language, interpassTemperatureC, expectedText) => {
+    expect(buildCsv({ passes: [buildPass({ interpassTemperatureC })] }, { language })).toContain(
+      expectedText,
+    );
+  },
+);
 
-test.each(['=1+1', '+49', '-5', '@SUM(A1)', '\t=1', '=1\n+2', '＝1'])('the text %j stays text in every text column', (text) => {
-  const [row] = readRows({ title: text, reference: text, initials: text, passes: [buildPass({ note: text })] });
+test.each(['=1+1', '+49', '-5', '@SUM(A1)', '\t=1', '=1\n+2', '＝1'])(
+  'the text %j stays text in every text column',
+  (text) => {
+    const [row] = readRows({
+      title: text,
+      reference: text,
+      initials: text,
+      passes: [buildPass({ note: text })],
+    });
 
-  expect([row.Title, row['Joint / WPS reference'], row.Initials, row.Note]).toEqual(Array(4).fill(`'${text}`));
-});
+    expect([row.Title, row['Joint / WPS reference'], row.Initials, row.Note]).toEqual(
+      Array(4).fill(`'${text}`),
+    );
+  },
+);
 
 test('a note with delimiters, quotes and line breaks stays in one cell', () => {
   const note = 'Ground; 1/8", "OK"\nПроверено';

@@ -14,7 +14,9 @@ test.each([
   ['temperature', -5, {}, '-5'],
   ['k', 0.85, { decimals: 1 }, '0.85'],
 ])('the %s reading %d with %j is "%s"', (quantity, siValue, preferences, expectedText) => {
-  expect(createTestFormatter(preferences).formatter.formatReading(quantity, siValue)).toBe(expectedText);
+  expect(createTestFormatter(preferences).formatter.formatReading(quantity, siValue)).toBe(
+    expectedText,
+  );
 });
 
 test.each([
@@ -41,7 +43,9 @@ test.each([
 });
 
 test('a computed value has the fixed precision of its unit', () => {
-  expect(createTestFormatter().formatter.formatComputedValue('length', 168.3 * Math.PI)).toBe('528.7');
+  expect(createTestFormatter().formatter.formatComputedValue('length', 168.3 * Math.PI)).toBe(
+    '528.7',
+  );
 });
 
 test.each([
@@ -55,7 +59,10 @@ test('a unit without a translation falls back to English', () => {
   const i18n = createI18n('en');
   i18n.addResourceBundle('uk', 'translation', { units: { V: 'В' } });
 
-  const formatter = createFormatter(i18n.getFixedT('uk'), { ...INITIAL_PREFERENCES, language: 'en' });
+  const formatter = createFormatter(i18n.getFixedT('uk'), {
+    ...INITIAL_PREFERENCES,
+    language: 'en',
+  });
 
   expect(['voltage', 'time'].map(formatter.getUnitLabel)).toEqual(['В', 's']);
 });

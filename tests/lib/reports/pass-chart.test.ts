@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPassChart } from '@/lib/reports/pass-chart';
 import { assertProperty, generateDecimal } from '@/tests/support/assert-property';
@@ -12,9 +12,11 @@ const { formatter } = createTestFormatter();
 
 const limitArbitrary = fc.option(generateDecimal(0.01, 3, 2), { nil: undefined });
 const passesArbitrary = fc.array(
-  fc.tuple(generateDecimal(0.01, 8, 2), limitArbitrary, limitArbitrary).map(([value, targetMin, width]) =>
-    buildPassWithHeatInput(value, { targetMin, targetMax: width && (targetMin ?? 0) + width }),
-  ),
+  fc
+    .tuple(generateDecimal(0.01, 8, 2), limitArbitrary, limitArbitrary)
+    .map(([value, targetMin, width]) =>
+      buildPassWithHeatInput(value, { targetMin, targetMax: width && (targetMin ?? 0) + width }),
+    ),
   { minLength: 1 },
 );
 
@@ -37,13 +39,24 @@ test('bar heights are proportional to the heat input', () => {
 });
 
 test('each bar is judged against its own target', () => {
-  const { bars } = createChart([[0.8, TARGET], [0.8, { targetMax: 0.7 }], [0.8, { targetMin: 0.9 }], [0.8]]);
+  const { bars } = createChart([
+    [0.8, TARGET],
+    [0.8, { targetMax: 0.7 }],
+    [0.8, { targetMin: 0.9 }],
+    [0.8],
+  ]);
 
   expect(bars.map((bar) => bar.verdict)).toEqual(['within', 'above', 'below', undefined]);
 });
 
 test("a zone's edges are level with bars at its limits", () => {
-  const { bars, targetZones: [zone] } = createChart([[1, TARGET], [0.6, TARGET]]);
+  const {
+    bars,
+    targetZones: [zone],
+  } = createChart([
+    [1, TARGET],
+    [0.6, TARGET],
+  ]);
 
   expect([zone.y, getBottom(zone)]).toEqual(bars.map((bar) => expect.closeTo(bar.y, 9)));
 });
@@ -65,13 +78,20 @@ test('a zone without a maximum is visible when every bar is below it', () => {
 });
 
 test('limits are labelled in the displayed unit', () => {
-  const chart = createChart([[0.8, TARGET]], createTestFormatter({ heatInputUnit: 'kJ/cm' }).formatter);
+  const chart = createChart(
+    [[0.8, TARGET]],
+    createTestFormatter({ heatInputUnit: 'kJ/cm' }).formatter,
+  );
 
   expect(getTexts(chart.limitLabels)).toEqual(['10.0', '6.0']);
 });
 
 test('of two close limits, the one that covers more passes is labelled', () => {
-  const chart = createChart([[0.8, { targetMax: 1.02 }], [0.8, { targetMax: 1 }], [0.8, { targetMax: 1 }]]);
+  const chart = createChart([
+    [0.8, { targetMax: 1.02 }],
+    [0.8, { targetMax: 1 }],
+    [0.8, { targetMax: 1 }],
+  ]);
 
   expect(getTexts(chart.limitLabels)).toEqual(['1.00']);
 });
@@ -86,13 +106,17 @@ test.each([
   [30, ['5', '10', '15', '20', '25', '30']],
   [200, ['50', '100', '150', '200']],
 ])('%d passes are labelled %j', (passCount, expectedTexts) => {
-  expect(getTexts(createChart(Array(passCount).fill([0.8, TARGET])).passLabels)).toEqual(expectedTexts);
+  expect(getTexts(createChart(Array(passCount).fill([0.8, TARGET])).passLabels)).toEqual(
+    expectedTexts,
+  );
 });
 
 test('pass labels neither touch nor leave the chart for any pass count', () => {
   for (let passCount = 1; passCount <= 200; passCount += 1) {
     const { passLabels } = createChart(Array(passCount).fill([0.8, TARGET]));
-    const textEdges = passLabels.flatMap(({ x, text }) => [-0.5, 0.5].map((side) => x + side * text.length * DIGIT_WIDTH));
+    const textEdges = passLabels.flatMap(({ x, text }) =>
+      [-0.5, 0.5].map((side) => x + side * text.length * DIGIT_WIDTH),
+    );
     const edges = [0, ...textEdges, LAYOUT.width];
 
     expect(edges).toEqual([...edges].sort((first, second) => first - second));
@@ -103,7 +127,9 @@ test('limit labels never overlap', () => {
   assertProperty(passesArbitrary, (passes) => {
     const { limitLabels } = createPassChart(passes, LAYOUT, formatter);
     return limitLabels.every((label) =>
-      limitLabels.every((other) => other === label || Math.abs(other.y - label.y) >= LAYOUT.fontSize),
+      limitLabels.every(
+        (other) => other === label || Math.abs(other.y - label.y) >= LAYOUT.fontSize,
+      ),
     );
   });
 });
@@ -112,7 +138,12 @@ test('every bar and zone is visible and inside the chart', () => {
   assertProperty(passesArbitrary, (passes) => {
     const { bars, targetZones } = createPassChart(passes, LAYOUT, formatter);
     return [...bars, ...targetZones].every(
-      ({ x, y, width, height }) => x >= 0 && y >= 0 && height >= 1 && x + width < LAYOUT.width + 1e-9 && y + height <= LAYOUT.height,
+      ({ x, y, width, height }) =>
+        x >= 0 &&
+        y >= 0 &&
+        height >= 1 &&
+        x + width < LAYOUT.width + 1e-9 &&
+        y + height <= LAYOUT.height,
     );
   });
 });

@@ -9,7 +9,11 @@ const UNREADABLE_TEXTS = ['{"version":1,"da', '{"version":2,"data":7}'];
 function setUpStoredValue(storedText, storeOptions = {}) {
   const values = new Map(storedText === undefined ? [] : [['count', storedText]]);
   const keyValueStore = createMemoryKeyValueStore({ values, ...storeOptions });
-  const storedValue = createStoredValue({ keyValueStore, enqueue: createTaskQueue() }, 'count', z.number());
+  const storedValue = createStoredValue(
+    { keyValueStore, enqueue: createTaskQueue() },
+    'count',
+    z.number(),
+  );
   return { values, storedValue };
 }
 
@@ -36,7 +40,9 @@ test.each(UNREADABLE_TEXTS)('`%s` is copied once before it is overwritten', asyn
   await storedValue.save(1);
   await storedValue.save(2);
 
-  expect([...values].filter(([key]) => key !== 'count')).toEqual([[expect.stringMatching(/^unreadable:count:\d+$/), text]]);
+  expect([...values].filter(([key]) => key !== 'count')).toEqual([
+    [expect.stringMatching(/^unreadable:count:\d+$/), text],
+  ]);
 });
 
 test('a value that the store fails to read is not overwritten', async () => {

@@ -17,7 +17,10 @@ test('starts a task only after the previous one has finished', async () => {
 test('a failure rejects its own task and no later one', async () => {
   const enqueue = createTaskQueue();
 
-  const results = await Promise.allSettled([enqueue(() => Promise.reject(new Error('failure'))), enqueue(async () => 7)]);
+  const results = await Promise.allSettled([
+    enqueue(() => Promise.reject(new Error('failure'))),
+    enqueue(async () => 7),
+  ]);
 
   expect(results).toMatchObject([{ status: 'rejected' }, { status: 'fulfilled', value: 7 }]);
 });

@@ -3,7 +3,10 @@ import { z } from 'zod/v3';
 import { decodeVersionedJson, encodeVersionedJson } from '@/lib/storage/versioned-json';
 
 test('decodes what it encoded', () => {
-  expect(decodeVersionedJson(encodeVersionedJson(7), z.number())).toEqual({ status: 'valid', value: 7 });
+  expect(decodeVersionedJson(encodeVersionedJson(7), z.number())).toEqual({
+    status: 'valid',
+    value: 7,
+  });
 });
 
 test.each([

@@ -34,6 +34,9 @@ describe.each([
   });
 
   test.each([-min, min - 0.001, max + 0.001])('excludes %d', (value) => {
-    expect(getEntryError(value, INPUT_RANGES[quantity])).toEqual({ status: 'outOfRange', range: { min, max } });
+    expect(getEntryError(value, INPUT_RANGES[quantity])).toEqual({
+      status: 'outOfRange',
+      range: { min, max },
+    });
   });
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseNumber } from '@/lib/units/parse-number';
 import { assertProperty, generateDecimal } from '@/tests/support/assert-property';
@@ -61,7 +61,11 @@ test.each([
   ['1,200', '.'],
   ['1.200', ','],
 ])('"%s" is ambiguous where the decimal separator is "%s"', (text, separator) => {
-  expect(parseNumber(text, 'mm', separator)).toEqual({ status: 'ambiguous', groupedValue: 1200, decimalValue: 1.2 });
+  expect(parseNumber(text, 'mm', separator)).toEqual({
+    status: 'ambiguous',
+    groupedValue: 1200,
+    decimalValue: 1.2,
+  });
 });
 
 test("a number with the language's own separator parses to its value", () => {
@@ -72,10 +76,15 @@ test("a number with the language's own separator parses to its value", () => {
 });
 
 test('a number with two decimals parses to its value with either separator', () => {
-  assertProperty(generateDecimal(0, 100_000, 2), separatorArbitrary, separatorArbitrary, (value, typedSeparator, languageSeparator) => {
-    const text = value.toFixed(2).replace('.', typedSeparator);
-    expect(parseNumber(text, 'mm', languageSeparator)).toEqual({ status: 'number', value });
-  });
+  assertProperty(
+    generateDecimal(0, 100_000, 2),
+    separatorArbitrary,
+    separatorArbitrary,
+    (value, typedSeparator, languageSeparator) => {
+      const text = value.toFixed(2).replace('.', typedSeparator);
+      expect(parseNumber(text, 'mm', languageSeparator)).toEqual({ status: 'number', value });
+    },
+  );
 });
 
 test('no text parses to a number that is not finite', () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isWithinRange } from '@/lib/units/range';
 import { getSliderValue, stepValue } from '@/lib/units/stepping';
@@ -32,8 +32,13 @@ test('a slider snaps to a round value in the displayed unit', () => {
 });
 
 test('snapping never leaves the slider scale', () => {
-  assertProperty(generateDecimal(0, 1, 3), fc.constantFrom(...PROCESSES), fc.constantFrom(...SPEED_UNITS), (fraction, process, unit) => {
-    const scale = getSliderScale('speedMmMin', process);
-    return isWithinRange(getSliderValue(fraction, scale, unit), scale);
-  });
+  assertProperty(
+    generateDecimal(0, 1, 3),
+    fc.constantFrom(...PROCESSES),
+    fc.constantFrom(...SPEED_UNITS),
+    (fraction, process, unit) => {
+      const scale = getSliderScale('speedMmMin', process);
+      return isWithinRange(getSliderValue(fraction, scale, unit), scale);
+    },
+  );
 });

@@ -1,7 +1,13 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { roundReading } from '@/lib/units/reading-precision';
-import { convertFromSi, convertToSi, getDisplayUnits, UNIT_DEFINITIONS, UNIT_SETS } from '@/lib/units/units';
+import {
+  convertFromSi,
+  convertToSi,
+  getDisplayUnits,
+  UNIT_DEFINITIONS,
+  UNIT_SETS,
+} from '@/lib/units/units';
 import { assertProperty, generateDecimal } from '@/tests/support/assert-property';
 
 const unitArbitrary = fc.constantFrom(...Object.keys(UNIT_DEFINITIONS));

@@ -26,12 +26,22 @@ test('MAG at 200 A, 25 V and 200 mm/min is within a 1.2 maximum despite floating
 test.each([
   ['withoutK', 52.27, 'above'],
   ['withK', 41.81, 'within'],
-])('FCAW at 280 A, 28 V and 12 in in 80 s %s is %d kJ/in, %s a 50 kJ/in limit', (heatInputBasis, expectedKjIn, expectedBand) => {
-  const { heatInputKjMm } = createCalculation({ process: 'FCAW', readings: LENGTH_TIME_READINGS, heatInputBasis, k: 0.8 });
+])(
+  'FCAW at 280 A, 28 V and 12 in in 80 s %s is %d kJ/in, %s a 50 kJ/in limit',
+  (heatInputBasis, expectedKjIn, expectedBand) => {
+    const { heatInputKjMm } = createCalculation({
+      process: 'FCAW',
+      readings: LENGTH_TIME_READINGS,
+      heatInputBasis,
+      k: 0.8,
+    });
 
-  expect(convertFromSi(heatInputKjMm, 'kJ/in')).toBeCloseTo(expectedKjIn, 2);
-  expect(getTargetBand(heatInputKjMm, { targetMax: convertToSi(50, 'kJ/in') })).toBe(expectedBand);
-});
+    expect(convertFromSi(heatInputKjMm, 'kJ/in')).toBeCloseTo(expectedKjIn, 2);
+    expect(getTargetBand(heatInputKjMm, { targetMax: convertToSi(50, 'kJ/in') })).toBe(
+      expectedBand,
+    );
+  },
+);
 
 test.each([
   ['SAW', 121, 1],
@@ -50,7 +60,9 @@ test.each([
   ['withK', 0.75, true],
   ['withoutK', 0.75, false],
 ])('MAG %s and k = %d has a non-standard k: %s', (heatInputBasis, k, expectedResult) => {
-  expect(hasNonStandardK(createCalculation({ ...MAG_INPUTS, heatInputBasis, k }))).toBe(expectedResult);
+  expect(hasNonStandardK(createCalculation({ ...MAG_INPUTS, heatInputBasis, k }))).toBe(
+    expectedResult,
+  );
 });
 
 test("the schema keeps only the inputs of the readings' own mode", () => {

@@ -1,5 +1,9 @@
 import { convertFromSi, convertToSi } from '@/lib/units/units';
-import { calculateArcEnergyKjMm, calculateHeatInputKjMm, getSpeedMmMin } from '@/lib/welding/heat-input';
+import {
+  calculateArcEnergyKjMm,
+  calculateHeatInputKjMm,
+  getSpeedMmMin,
+} from '@/lib/welding/heat-input';
 import referenceCases from '@/tests/fixtures/heat-input-reference-cases.json';
 
 const CALCULATORS_BY_KIND = {
@@ -20,11 +24,14 @@ function createReadings(inputs) {
   };
 }
 
-test.each(referenceCases)('published case $id is $expected $unit', ({ kind, inputs, expected, unit, tolerance }) => {
-  const siValue = CALCULATORS_BY_KIND[kind](createReadings(inputs), inputs.k);
+test.each(referenceCases)(
+  'published case $id is $expected $unit',
+  ({ kind, inputs, expected, unit, tolerance }) => {
+    const siValue = CALCULATORS_BY_KIND[kind](createReadings(inputs), inputs.k);
 
-  expect(Math.abs(convertFromSi(siValue, unit) - expected)).toBeLessThanOrEqual(tolerance);
-});
+    expect(Math.abs(convertFromSi(siValue, unit) - expected)).toBeLessThanOrEqual(tolerance);
+  },
+);
 
 test('180 kJ over 150 mm is an arc energy of 1.2 kJ/mm', () => {
   expect(calculateArcEnergyKjMm({ speedMode: 'energy', energyKj: 180, lengthMm: 150 })).toBe(1.2);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isWithinRange } from '@/lib/units/range';
 import { calculateHeatInputKjMm } from '@/lib/welding/heat-input';
@@ -30,27 +30,43 @@ test.each([
   ['voltageV', 31.25],
   ['speedMmMin', 240],
 ])('%s for 1 kJ/mm is %d', (parameter, expectedValue) => {
-  expect(solveParameter({ readings: READINGS, parameter, appliedK: 0.8 }, 1)).toBeCloseTo(expectedValue, 9);
+  expect(solveParameter({ readings: READINGS, parameter, appliedK: 0.8 }, 1)).toBeCloseTo(
+    expectedValue,
+    9,
+  );
 });
 
 test('a maximum heat input gives a minimum speed and no maximum', () => {
-  const span = solveSpan({ readings: READINGS, parameter: 'speedMmMin', appliedK: 0.8 }, { targetMax: 1 });
+  const span = solveSpan(
+    { readings: READINGS, parameter: 'speedMmMin', appliedK: 0.8 },
+    { targetMax: 1 },
+  );
 
   expect(span).toEqual({ min: expect.closeTo(240, 9), max: undefined });
 });
 
 test('the solved value reproduces the requested heat input', () => {
   assertProperty(equationArbitrary, generateDecimal(0.01, 100, 2), (equation, heatInputKjMm) => {
-    const readings = { ...equation.readings, [equation.parameter]: solveParameter(equation, heatInputKjMm) };
+    const readings = {
+      ...equation.readings,
+      [equation.parameter]: solveParameter(equation, heatInputKjMm),
+    };
     expect(calculateHeatInputKjMm(readings, equation.appliedK)).toBeCloseTo(heatInputKjMm, 9);
   });
 });
 
 test('a value is in the solved span exactly when its heat input is within the target', () => {
-  assertProperty(equationArbitrary, generateDecimal(0.01, 2, 2), generateDecimal(0, 5, 2), (equation, targetMin, targetWidth) => {
-    const { readings, parameter, appliedK } = equation;
-    const target = { targetMin, targetMax: targetMin + targetWidth };
-    const band = getTargetBand(calculateHeatInputKjMm(readings, appliedK), target);
-    expect(isWithinRange(readings[parameter], solveSpan(equation, target))).toBe(band === 'within');
-  });
+  assertProperty(
+    equationArbitrary,
+    generateDecimal(0.01, 2, 2),
+    generateDecimal(0, 5, 2),
+    (equation, targetMin, targetWidth) => {
+      const { readings, parameter, appliedK } = equation;
+      const target = { targetMin, targetMax: targetMin + targetWidth };
+      const band = getTargetBand(calculateHeatInputKjMm(readings, appliedK), target);
+      expect(isWithinRange(readings[parameter], solveSpan(equation, target))).toBe(
+        band === 'within',
+      );
+    },
+  );
 });

@@ -6,7 +6,10 @@ test.each([
   [0.01, null],
   [null, 100],
 ])('accepts min %s and max %s', (min, max) => {
-  expect(evaluateTargetEntries({ min, max })).toEqual({ status: 'valid', target: { targetMin: min ?? undefined, targetMax: max ?? undefined } });
+  expect(evaluateTargetEntries({ min, max })).toEqual({
+    status: 'valid',
+    target: { targetMin: min ?? undefined, targetMax: max ?? undefined },
+  });
 });
 
 test.each([

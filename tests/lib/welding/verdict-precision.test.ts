@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { convertFromSi, convertToSi, HEAT_INPUT_UNITS } from '@/lib/units/units';
 import { getTargetBand } from '@/lib/welding/target';
@@ -18,12 +18,24 @@ const borderlineArbitrary = fc
     offsetDigit: fc.integer({ min: -9, max: 9 }),
     offsetExponent: fc.integer({ min: -12, max: -2 }),
   })
-  .map(({ typedUnit, typedMin, typedWidth, limitKeys, isNearLastLimit, offsetDigit, offsetExponent }) => {
-    const typedLimits = { targetMin: typedMin, targetMax: typedMin + typedWidth };
-    const target = Object.fromEntries(limitKeys.map((key) => [key, convertToSi(typedLimits[key], typedUnit)]));
-    const limit = target[limitKeys.at(isNearLastLimit ? -1 : 0)];
-    return { target, heatInputKjMm: limit * (1 + offsetDigit * 10 ** offsetExponent) };
-  });
+  .map(
+    ({
+      typedUnit,
+      typedMin,
+      typedWidth,
+      limitKeys,
+      isNearLastLimit,
+      offsetDigit,
+      offsetExponent,
+    }) => {
+      const typedLimits = { targetMin: typedMin, targetMax: typedMin + typedWidth };
+      const target = Object.fromEntries(
+        limitKeys.map((key) => [key, convertToSi(typedLimits[key], typedUnit)]),
+      );
+      const limit = target[limitKeys.at(isNearLastLimit ? -1 : 0)];
+      return { target, heatInputKjMm: limit * (1 + offsetDigit * 10 ** offsetExponent) };
+    },
+  );
 
 function readDigits(displayedNumber) {
   return displayedNumber && Number(displayedNumber.value.toFixed(displayedNumber.decimals));
@@ -35,14 +47,19 @@ test.each([
   [1.2000000000000002, { targetMax: 1.2 }, 2, { value: 1.2, decimals: 2 }],
   [1.25, { targetMax: 1.25 }, 1, { value: 1.25, decimals: 2 }],
   [0.004, {}, 2, { value: 0.004, decimals: 3 }],
-])('%d kJ/mm against %j at %d decimals is %j', (heatInputKjMm, target, decimals, expectedNumber) => {
-  expect(roundHeatInput(heatInputKjMm, target, 'kJ/mm', decimals)).toEqual(expectedNumber);
-});
+])(
+  '%d kJ/mm against %j at %d decimals is %j',
+  (heatInputKjMm, target, decimals, expectedNumber) => {
+    expect(roundHeatInput(heatInputKjMm, target, 'kJ/mm', decimals)).toEqual(expectedNumber);
+  },
+);
 
 test('a value at a minimum typed in kJ/in is not displayed below that minimum in kJ/mm', () => {
   const targetMin = convertToSi(30, 'kJ/in');
 
-  expect(roundHeatInput(targetMin, { targetMin }, 'kJ/mm', 2)).toEqual(roundTargetLimits({ targetMin }, 'kJ/mm').min);
+  expect(roundHeatInput(targetMin, { targetMin }, 'kJ/mm', 2)).toEqual(
+    roundTargetLimits({ targetMin }, 'kJ/mm').min,
+  );
 });
 
 test('a displayed minimum is never above the displayed maximum', () => {
@@ -53,12 +70,20 @@ test('a displayed minimum is never above the displayed maximum', () => {
 });
 
 test('a displayed heat input never contradicts its verdict against the displayed limits', () => {
-  assertProperty(borderlineArbitrary, unitArbitrary, fc.integer({ min: 1, max: 3 }), ({ target, heatInputKjMm }, unit, decimals) => {
-    const value = readDigits(roundHeatInput(heatInputKjMm, target, unit, decimals));
-    const { min, max } = roundTargetLimits(target, unit);
-    const band = getTargetBand(heatInputKjMm, target);
-    expect([value < readDigits(min), value > readDigits(max)]).toEqual([band === 'below', band === 'above']);
-  });
+  assertProperty(
+    borderlineArbitrary,
+    unitArbitrary,
+    fc.integer({ min: 1, max: 3 }),
+    ({ target, heatInputKjMm }, unit, decimals) => {
+      const value = readDigits(roundHeatInput(heatInputKjMm, target, unit, decimals));
+      const { min, max } = roundTargetLimits(target, unit);
+      const band = getTargetBand(heatInputKjMm, target);
+      expect([value < readDigits(min), value > readDigits(max)]).toEqual([
+        band === 'below',
+        band === 'above',
+      ]);
+    },
+  );
 });
 
 test('a displayed heat input is within half of the last requested decimal of the exact value', () => {

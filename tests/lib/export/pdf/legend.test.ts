@@ -5,14 +5,18 @@ import { ENERGY_READINGS, LENGTH_TIME_READINGS } from '@/tests/support/export-re
 import { buildPass } from '@/tests/support/report-builders';
 
 test('lists only the formulas and marks that the passes use', () => {
-  expect(createLegendLines([buildPass({ heatInputBasis: 'withoutK' })], createTestFormatter())).toEqual([
+  expect(
+    createLegendLines([buildPass({ heatInputBasis: 'withoutK' })], createTestFormatter()),
+  ).toEqual([
     'Arc energy = voltage × current ÷ travel speed × 60 ÷ 1000',
     'No k (ASME / AWS): heat input = arc energy',
   ]);
 });
 
 test('explains the mark of a non-standard k', () => {
-  expect(createLegendLines([buildPass({ k: 0.75 })], createTestFormatter())).toContain('* Not the standard k for this process');
+  expect(createLegendLines([buildPass({ k: 0.75 })], createTestFormatter())).toContain(
+    '* Not the standard k for this process',
+  );
 });
 
 test.each([

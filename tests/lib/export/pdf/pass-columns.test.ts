@@ -11,11 +11,19 @@ function getCellsByLabel(passes) {
 test('omits columns that are empty for every pass', () => {
   const pass = buildPass({ readings: ENERGY_READINGS, heatInputBasis: 'withoutK' });
 
-  expect(Object.keys(getCellsByLabel([pass]))).toEqual(['No.', 'Process', 'Arc energy', 'Heat input']);
+  expect(Object.keys(getCellsByLabel([pass]))).toEqual([
+    'No.',
+    'Process',
+    'Arc energy',
+    'Heat input',
+  ]);
 });
 
 test('keeps a column whose only value is zero', () => {
-  expect(getCellsByLabel([{}, { interpassTemperatureC: 0 }].map(buildPass)).Interpass).toEqual(['', '0']);
+  expect(getCellsByLabel([{}, { interpassTemperatureC: 0 }].map(buildPass)).Interpass).toEqual([
+    '',
+    '0',
+  ]);
 });
 
 test('marks a non-standard k, and shows none where it is not applied', () => {
@@ -31,5 +39,7 @@ test('states each verdict with a symbol and a word', () => {
 });
 
 test('a heat input has the digits that its verdict needs', () => {
-  expect(getCellsByLabel([buildPassWithHeatInput(1.204, { targetMax: 1.2 })])['Heat input']).toEqual(['1.204']);
+  expect(
+    getCellsByLabel([buildPassWithHeatInput(1.204, { targetMax: 1.2 })])['Heat input'],
+  ).toEqual(['1.204']);
 });

@@ -1,11 +1,19 @@
 import { getPageLayout } from '@/lib/export/pdf/page-layout';
 import { buildReportHtml } from '@/lib/export/pdf/report-html';
 import { createTestFormatter } from '@/tests/support/create-test-formatter';
-import { buildOrdinaryReport, ENERGY_READINGS, LENGTH_TIME_READINGS } from '@/tests/support/export-reports';
+import {
+  buildOrdinaryReport,
+  ENERGY_READINGS,
+  LENGTH_TIME_READINGS,
+} from '@/tests/support/export-reports';
 import { buildPass, buildPhoto, buildReport } from '@/tests/support/report-builders';
 
 function buildHtml(reportOverrides, preferences) {
-  const document = { report: buildReport(reportOverrides), jpegBase64ById: new Map(), layout: getPageLayout('DE') };
+  const document = {
+    report: buildReport(reportOverrides),
+    jpegBase64ById: new Map(),
+    layout: getPageLayout('DE'),
+  };
   return buildReportHtml(document, createTestFormatter(preferences));
 }
 
@@ -46,13 +54,18 @@ test.each([
 });
 
 test('passes without a target are not counted as checked', () => {
-  expect(buildHtml({ passes: [{ targetMax: 0.7 }, {}].map(buildPass) })).toContain('<dd>1 of 1</dd>');
+  expect(buildHtml({ passes: [{ targetMax: 0.7 }, {}].map(buildPass) })).toContain(
+    '<dd>1 of 1</dd>',
+  );
 });
 
 test('only a bar outside its target has a marker', () => {
   expect(buildHtml(buildOrdinaryReport()).match(/class="marker"/g)).toHaveLength(1);
 });
 
-test.each(['Notes', 'Photos', 'Project description', 'Initials', 'Outside target'])('omits "%s" if the report has none', (label) => {
-  expect(buildHtml({ passes: [buildPass()] })).not.toContain(label);
-});
+test.each(['Notes', 'Photos', 'Project description', 'Initials', 'Outside target'])(
+  'omits "%s" if the report has none',
+  (label) => {
+    expect(buildHtml({ passes: [buildPass()] })).not.toContain(label);
+  },
+);
