@@ -1,26 +1,40 @@
 import { z } from 'zod/v3';
 
-import { countVerdicts } from './pass-statistics';
+import { countVerdicts, type VerdictCounts } from './pass-statistics';
 import { createSearchText } from './report-search';
-import { idSchema, reportSchema, type Report } from './schemas';
-
-const countSchema = z.number().int().nonnegative();
-
-/** `z.string().datetime()` compiles its pattern on every call, which slows the list's first load. */
-const timestampSchema = z.string().regex(z.datetimeRegex({}));
-
-export const reportEntrySchema = reportSchema.omit({ passes: true, photos: true }).extend({
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-  passCount: countSchema,
-  outsideCount: countSchema,
-  uncheckedCount: countSchema,
-  firstPhotoId: idSchema.optional(),
-  searchText: z.string(),
-});
+import type { Report } from './schemas';
 
 /** A report without its passes and photos, plus the summary that lists show. */
-export type ReportEntry = z.infer<typeof reportEntrySchema>;
+export interface ReportEntry extends Omit<Report, 'passes' | 'photos'>, VerdictCounts {
+  passCount: number;
+  firstPhotoId?: string;
+  searchText: string;
+}
+
+const DATE_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+
+function hasListProperties(entry: Partial<ReportEntry> | null): boolean {
+  return (
+    typeof entry?.id === 'string' &&
+    typeof entry.title === 'string' &&
+    typeof entry.searchText === 'string' &&
+    typeof entry.createdAt === 'string' &&
+    typeof entry.updatedAt === 'string' &&
+    typeof entry.weldDate === 'string' &&
+    DATE_PATTERN.test(entry.weldDate) &&
+    Number.isInteger(entry.revision) &&
+    Number.isInteger(entry.passCount) &&
+    Number.isInteger(entry.outsideCount) &&
+    Number.isInteger(entry.uncheckedCount) &&
+    (entry.firstPhotoId === undefined || typeof entry.firstPhotoId === 'string')
+  );
+}
+
+/**
+ * Checks only what lists use, because an object schema more than doubles the first load's time on
+ * an interpreter. Opening a report validates its entry against the full report schema.
+ */
+export const reportEntrySchema = z.custom<ReportEntry>(hasListProperties);
 
 export function createReportEntry({ passes, photos, ...header }: Report): ReportEntry {
   return {

@@ -1,7 +1,6 @@
 import type { Report } from './schemas';
 
-export type ReadFailure =
-  { status: 'missing' } | { status: 'unreadable' } | { status: 'newerVersion' };
+type ReadFailure = { status: 'missing' } | { status: 'unreadable' } | { status: 'newerVersion' };
 
 export type ReadResult =
   | {

@@ -41,14 +41,15 @@ export function createChildKeys(keyValueStore: KeyValueStore): ChildKeys {
       const photos = await openPhotos(reportId).load();
       if (passes.status === 'missing' && photos.status === 'missing') return { status: 'missing' };
 
+      const header = headerSchema.safeParse(entry);
       const isConsistent =
+        header.success &&
         passes.status === 'valid' &&
         photos.status === 'valid' &&
-        passes.value.revision === entry?.revision &&
-        photos.value.revision === entry.revision;
+        passes.value.revision === header.data.revision &&
+        photos.value.revision === header.data.revision;
       if (!isConsistent) return { status: 'unreadable' };
-      const report = { ...headerSchema.parse(entry), ...passes.value, ...photos.value };
-      return { status: 'valid', value: report };
+      return { status: 'valid', value: { ...header.data, ...passes.value, ...photos.value } };
     },
     async write({ id, revision, passes, photos }) {
       await replaceValue(openPasses(id), { revision, passes });

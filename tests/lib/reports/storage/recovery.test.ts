@@ -55,6 +55,23 @@ describe('damaged keys', () => {
     );
   });
 
+  test.each([
+    ['a title that is not text', { title: null }],
+    ['an impossible date', { weldDate: '2026-13-02' }],
+    ['no pass count', { passCount: undefined }],
+    ['a description that is not text', { description: 5 }],
+  ])('rebuilds an entry with %s', async (_name, damage) => {
+    const expectedPage = storage.values.get('reports');
+    const page = JSON.parse(expectedPage);
+    Object.assign(page.data[1], damage);
+    storage.values.set('reports', JSON.stringify(page));
+
+    expect(await readAllReports(storage.start().repository)).toEqual([neighbor, report]);
+    expect(JSON.parse(storage.values.get('reports')).data).toEqual(
+      expect.arrayContaining(JSON.parse(expectedPage).data),
+    );
+  });
+
   test('serves the reports from snapshots when every key read rejects', async () => {
     const app = storage.start();
     app.keyValueStore.getItem = () => Promise.reject(new Error('Database is corrupt'));
