@@ -1,6 +1,6 @@
 import { PROCESS_DEFINITIONS, type Process } from './processes';
 
-import type { Range } from '@/lib/units/range';
+import { isWithinRange, type Range } from '@/lib/units/range';
 import type { Quantity } from '@/lib/units/units';
 
 /** The valid input range of each quantity, in SI units. */
@@ -41,7 +41,7 @@ export function getInputRange(parameter: Parameter): Range {
   return INPUT_RANGES[PARAMETER_QUANTITIES[parameter]];
 }
 
-export function isArcParameter(parameter: Parameter): parameter is ArcParameter {
+function isArcParameter(parameter: Parameter): parameter is ArcParameter {
   return !(parameter in PROCESS_INDEPENDENT_SCALES);
 }
 
@@ -49,4 +49,9 @@ export function getSliderScale(parameter: Parameter, process: Process): Range {
   return isArcParameter(parameter)
     ? PROCESS_DEFINITIONS[process][parameter]
     : PROCESS_INDEPENDENT_SCALES[parameter];
+}
+
+/** A long weld or time is never unusual; only the arc parameters have a usual range. */
+export function isUnusualValue(siValue: number, parameter: Parameter, process: Process): boolean {
+  return isArcParameter(parameter) && !isWithinRange(siValue, getSliderScale(parameter, process));
 }

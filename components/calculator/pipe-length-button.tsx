@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PipeLengthForm } from './pipe-length-form';
+
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useCalculatorStore } from '@/hooks/use-calculator-draft';
+import { setLength } from '@/lib/calculator/draft-updates';
+import { SPACING } from '@/lib/theme/metrics';
+
+
+const DIAMETER_SIGN = 'Ø';
+
+export function PipeLengthButton(): ReactElement {
+  const { t } = useTranslation();
+  const store = useCalculatorStore();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Touchable
+        label={t('pipe.title')}
+        hitSlop={SPACING.xs}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
+      >
+        <Text variant="heading" color="accentText">
+          {DIAMETER_SIGN}
+        </Text>
+      </Touchable>
+      <Sheet title={t('pipe.title')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
+        <PipeLengthForm
+          onSubmit={(lengthMm) => {
+            store.commit((draft) => setLength(draft, lengthMm, 'manual'));
+            setIsSheetOpen(false);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minWidth: 40, minHeight: 40, alignItems: 'center', justifyContent: 'center' },
+});

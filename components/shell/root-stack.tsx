@@ -1,0 +1,36 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+
+import { ErrorBoundary } from './error-boundary';
+
+import { KeyboardBar } from '@/components/ui/keyboard-bar';
+import { ToastHost } from '@/components/ui/toast-host';
+import { useColors } from '@/hooks/use-colors';
+import { useStorageFailureToast } from '@/hooks/use-storage-failure-toast';
+
+
+export function RootStack(): ReactElement {
+  const colors = useColors();
+  useStorageFailureToast();
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <>
+      <StatusBar style="auto" />
+      <ErrorBoundary>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            // From iOS 26 a swipe anywhere goes back, which competes with sliders.
+            fullScreenGestureEnabled: false,
+            contentStyle: { backgroundColor: colors.background },
+          }}
+        />
+      </ErrorBoundary>
+      <KeyboardBar />
+      <ToastHost position="bottom" />
+    </>
+  );
+}

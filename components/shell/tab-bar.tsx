@@ -1,0 +1,64 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useColors } from '@/hooks/use-colors';
+import { MAX_CONTENT_WIDTH } from '@/lib/theme/metrics';
+
+const TABS = [
+  { routeName: 'index', key: 'calculator', icon: 'calculator' },
+  { routeName: 'finder', key: 'finder', icon: 'options' },
+  { routeName: 'reports', key: 'reports', icon: 'document-text' },
+  { routeName: 'settings', key: 'settings', icon: 'settings' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const selectedRouteName = state.routes[state.index]?.name;
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.surface,
+          borderColor: colors.border,
+          paddingBottom: insets.bottom,
+        },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, key, icon }) => {
+          const isSelected = routeName === selectedRouteName;
+          const color = isSelected ? 'accentText' : 'textMuted';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              label={t(`tabs.${key}`)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+              <Text variant="small" color={color} align="center">
+                {t(`tabs.${key}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', borderTopWidth: 1 },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  tab: { flex: 1, minHeight: 56, alignItems: 'center', justifyContent: 'center', gap: 3 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './icon-button';
+import { Text } from './text';
+
+import { useGoBack } from '@/hooks/use-go-back';
+import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
+
+
+interface HeaderProps {
+  title: string;
+  accessory?: ReactNode;
+}
+
+export function TabHeader({ title, accessory }: HeaderProps): ReactElement {
+  return (
+    <View style={styles.tabHeader}>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+}
+
+export function StackHeader({ title, accessory }: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  return (
+    <View style={styles.stackHeader}>
+      <View style={styles.side}>
+        <IconButton label={t('common.back')} icon="chevron-back" onPress={goBack} />
+      </View>
+      <Text variant="heading" align="center" role="heading" maxFontSizeMultiplier={1.4}>
+        {title}
+      </Text>
+      <View style={[styles.side, styles.end]}>{accessory}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    minHeight: 52,
+    alignContent: 'center',
+    paddingHorizontal: SPACING.lg,
+  },
+  stackHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 52 },
+  side: { flexGrow: 1, flexBasis: 'auto', minWidth: MIN_TOUCH_SIZE + SPACING.lg },
+  end: { alignItems: 'flex-end', paddingRight: SPACING.lg },
+});

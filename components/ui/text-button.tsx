@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+import { SPACING } from '@/lib/theme/metrics';
+
+interface TextButtonProps {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  isDisabled?: boolean;
+  variant?: 'label' | 'bodyStrong';
+}
+
+export function TextButton({
+  label,
+  onPress,
+  icon,
+  isDisabled = false,
+  variant = 'bodyStrong',
+}: TextButtonProps): ReactElement {
+  const color = isDisabled ? 'textMuted' : 'accentText';
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      hitSlop={SPACING.xs}
+      style={styles.button}
+    >
+      {icon && <Icon name={icon} size={17} color={color} />}
+      <Text variant={variant} color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    minHeight: 40,
+    minWidth: 40,
+    maxWidth: '100%',
+  },
+});

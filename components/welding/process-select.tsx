@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Select } from '@/components/ui/select';
+import { Text } from '@/components/ui/text';
+import { useColors } from '@/hooks/use-colors';
+import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { PROCESS_DEFINITIONS, PROCESSES, type Process } from '@/lib/welding/processes';
+
+interface ProcessSelectProps {
+  process: Process;
+  onChange(process: Process): void;
+}
+
+function formatDesignations(process: Process): string {
+  const { isoNumber, usName } = PROCESS_DEFINITIONS[process];
+  return `${isoNumber} · ${usName}`;
+}
+
+export function ProcessSelect({ process, onChange }: ProcessSelectProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const options = PROCESSES.map((value) => ({
+    value,
+    label: `${t(`processes.${value}.name`)} ${formatDesignations(value)} – ${t(`processes.${value}.description`)}`,
+  }));
+
+  return (
+    <Select label={t('processes.label')} options={options} value={process} onChange={onChange}>
+      <View style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+        <Text variant="button" maxFontSizeMultiplier={1.3}>
+          {t(`processes.${process}.name`)}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+          {formatDesignations(process)}
+        </Text>
+        <Icon name="chevron-down" size={16} />
+      </View>
+    </Select>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin extends the touch target to 48.
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 40,
+    marginVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+  },
+});

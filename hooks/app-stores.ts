@@ -1,0 +1,75 @@
+import { randomUUID } from 'expo-crypto';
+import { createStore, type StoreApi } from 'zustand';
+
+import {
+  loadPersistedStore,
+  type PersistedStore,
+  type PersistenceContext,
+  type StorageFailure,
+} from './persisted-store';
+
+import {
+  calculatorDraftSchema,
+  createInitialDraft,
+  type CalculatorDraft,
+} from '@/lib/calculator/draft';
+import {
+  INITIAL_PREFERENCES,
+  preferencesSchema,
+  processDefaultsSchema,
+  type Preferences,
+  type ProcessDefaults,
+} from '@/lib/preferences/schemas';
+import { createReportRepository, type ReportRepository } from '@/lib/reports/report-repository';
+import type { Services } from '@/lib/services';
+import { createTaskQueue } from '@/lib/storage/task-queue';
+
+
+export interface AppStores {
+  /** Holds the one write queue. */
+  persistence: PersistenceContext;
+  reportRepository: ReportRepository;
+  /** The latest failure to load or save one of the stores below. */
+  storageStatus: StoreApi<{ failure?: StorageFailure }>;
+  preferences: PersistedStore<Preferences>;
+  processDefaults: PersistedStore<ProcessDefaults>;
+  calculatorDraft: PersistedStore<CalculatorDraft>;
+}
+
+/** Reads settings and drafts only; reports are not read at start-up. */
+export async function loadAppStores({ keyValueStore, fileStore }: Services): Promise<AppStores> {
+  const enqueue = createTaskQueue();
+  const reportRepository = createReportRepository({
+    keyValueStore,
+    fileStore,
+    enqueue,
+    createId: randomUUID,
+  });
+  const storageStatus = createStore<{ failure?: StorageFailure }>(() => ({}));
+  const persistence: PersistenceContext = {
+    keyValueStore,
+    enqueue,
+    onFailure: (failure) => storageStatus.setState({ failure }),
+  };
+
+  const [preferences, processDefaults] = await Promise.all([
+    loadPersistedStore(persistence, 'prefs', preferencesSchema, INITIAL_PREFERENCES),
+    loadPersistedStore(persistence, 'defaults', processDefaultsSchema, {}),
+  ]);
+  const { heatInputBasis } = preferences.getState();
+  const calculatorDraft = await loadPersistedStore(
+    persistence,
+    'calculatorDraft',
+    calculatorDraftSchema,
+    createInitialDraft(heatInputBasis),
+  );
+
+  return {
+    persistence,
+    reportRepository,
+    storageStatus,
+    preferences,
+    processDefaults,
+    calculatorDraft,
+  };
+}

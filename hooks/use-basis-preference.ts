@@ -1,0 +1,18 @@
+import { useAppStores } from './use-app-stores';
+
+import { setBasis } from '@/lib/calculator/draft-updates';
+import type { HeatInputBasis } from '@/lib/welding/heat-input';
+
+
+/**
+ * Returns a function to call whenever the user picks a basis in a sheet. The first choice becomes
+ * the preference and the basis of every draft; later ones have no effect here.
+ */
+export function useRecordBasisChoice(): (basis: HeatInputBasis) => void {
+  const { preferences, calculatorDraft } = useAppStores();
+  return (basis) => {
+    if (preferences.getState().hasChosenBasis) return;
+    preferences.commit((current) => ({ ...current, heatInputBasis: basis, hasChosenBasis: true }));
+    calculatorDraft.commit((draft) => setBasis(draft, basis));
+  };
+}
