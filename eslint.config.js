@@ -19,7 +19,14 @@ module.exports = defineConfig([
         { name: '@expo/vector-icons', message: 'Import by subpath; the root adds every font.' },
       ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/order': ['error', { groups: [['builtin', 'external'], 'internal', ['parent', 'sibling']], alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling']],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-restricted-paths': [
         'error',
         {

@@ -2,13 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
 import {
-  loadPersistedStore,
-  type PersistedStore,
-  type PersistenceContext,
-  type StorageFailure,
-} from './persisted-store';
-
-import {
   calculatorDraftSchema,
   createInitialDraft,
   type CalculatorDraft,
@@ -24,6 +17,12 @@ import { createReportRepository, type ReportRepository } from '@/lib/reports/rep
 import type { Services } from '@/lib/services';
 import { createTaskQueue } from '@/lib/storage/task-queue';
 
+import {
+  loadPersistedStore,
+  type PersistedStore,
+  type PersistenceContext,
+  type StorageFailure,
+} from './persisted-store';
 
 export interface AppStores {
   /** Holds the one write queue. */

@@ -1,8 +1,7 @@
-import { useAppStores } from './use-app-stores';
-
 import { setBasis } from '@/lib/calculator/draft-updates';
 import type { HeatInputBasis } from '@/lib/welding/heat-input';
 
+import { useAppStores } from './use-app-stores';
 
 /**
  * Returns a function to call whenever the user picks a basis in a sheet. The first choice becomes

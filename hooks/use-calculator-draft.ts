@@ -1,13 +1,12 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
+import type { CalculatorDraft } from '@/lib/calculator/draft';
+import { evaluateDraft, type DraftEvaluation } from '@/lib/calculator/evaluate-draft';
 
 import type { PersistedStore } from './persisted-store';
 import { useDefaultK } from './use-preferences';
 import { useRequiredContext } from './use-required-context';
-
-import type { CalculatorDraft } from '@/lib/calculator/draft';
-import { evaluateDraft, type DraftEvaluation } from '@/lib/calculator/evaluate-draft';
 
 /** The Calculator tab and the pass editor each provide their own store to the same components. */
 export const CalculatorStoreContext = createContext<PersistedStore<CalculatorDraft> | undefined>(

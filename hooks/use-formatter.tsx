@@ -2,13 +2,12 @@ import { useLocales } from 'expo-localization';
 import { createContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { usePreference } from './use-preferences';
-import { useRequiredContext } from './use-required-context';
-
 import { createI18n } from '@/lib/i18n/create-i18n';
 import { createFormatter, type Formatter } from '@/lib/i18n/formatter';
 import { getDeviceLanguage, type Language } from '@/lib/i18n/languages';
 
+import { usePreference } from './use-preferences';
+import { useRequiredContext } from './use-required-context';
 
 const FormatterContext = createContext<Formatter | undefined>(undefined);
 

@@ -1,12 +1,11 @@
 import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
 import type { Dispatch, ReactElement, ReactNode, SetStateAction } from 'react';
 
-import { useRequiredContext } from './use-required-context';
-
 import { getExtraKeypadKeys, type KeypadKey } from '@/lib/units/keypad-keys';
 import type { DecimalSeparator } from '@/lib/units/parse-number';
 import type { Unit } from '@/lib/units/units';
 
+import { useRequiredContext } from './use-required-context';
 
 interface KeypadKeys {
   keys: KeypadKey[];

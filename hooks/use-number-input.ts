@@ -1,12 +1,11 @@
 import { useRef, useState } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { useFormatter } from './use-formatter';
-import { useOfferKeypadKeys } from './use-keypad-keys';
-
 import { parseEntry, type NumberEntry } from '@/lib/units/number-entry';
 import type { Quantity } from '@/lib/units/units';
 
+import { useFormatter } from './use-formatter';
+import { useOfferKeypadKeys } from './use-keypad-keys';
 
 export interface NumberInputOptions {
   quantity: Quantity;

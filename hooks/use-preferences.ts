@@ -1,10 +1,9 @@
 import { useStore } from 'zustand';
 
-import { useAppStores } from './use-app-stores';
-
 import { getDefaultK, type Preferences } from '@/lib/preferences/schemas';
 import type { Process } from '@/lib/welding/processes';
 
+import { useAppStores } from './use-app-stores';
 
 export function usePreference<Key extends keyof Preferences>(key: Key): Preferences[Key] {
   return useStore(useAppStores().preferences, (preferences) => preferences[key]);

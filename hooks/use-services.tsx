@@ -1,8 +1,8 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 
-import { useRequiredContext } from './use-required-context';
-
 import type { Services } from '@/lib/services';
+
+import { useRequiredContext } from './use-required-context';
 
 const ServicesContext = createContext<Services | undefined>(undefined);
 

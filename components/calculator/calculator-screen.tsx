@@ -1,13 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { CalculatorSheets, type CalculatorSheet } from './calculator-sheets';
-import { Formula } from './formula';
-import { ParameterInputs } from './parameter-inputs';
-import { ResultCard } from './result-card';
-import { ResultDetails } from './result-details';
-import { TimerButton } from './timer-button';
-
 import { ButtonRow } from '@/components/ui/button-row';
 import { ResultPanel } from '@/components/ui/result-panel';
 import { Screen } from '@/components/ui/screen';
@@ -19,6 +12,12 @@ import { usePersistOnBackground } from '@/hooks/use-persist-on-background';
 import type { CalculatorDraft } from '@/lib/calculator/draft';
 import { setProcess } from '@/lib/calculator/draft-updates';
 
+import { CalculatorSheets, type CalculatorSheet } from './calculator-sheets';
+import { Formula } from './formula';
+import { ParameterInputs } from './parameter-inputs';
+import { ResultCard } from './result-card';
+import { ResultDetails } from './result-details';
+import { TimerButton } from './timer-button';
 
 interface CalculatorScreenProps {
   kind: 'tab' | 'stack';

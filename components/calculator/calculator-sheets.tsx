@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TargetForm } from './target-form';
-
 import { Sheet } from '@/components/ui/sheet';
 import { KSheet } from '@/components/welding/k-sheet';
 import { useCalculatorDraft, useCalculatorStore, useDraftK } from '@/hooks/use-calculator-draft';
 import { setBasis } from '@/lib/calculator/draft-updates';
 
+import { TargetForm } from './target-form';
 
 export type CalculatorSheet = 'k' | 'target';
 

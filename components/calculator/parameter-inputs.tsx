@@ -1,10 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DerivedSpeed, DerivedSpeedMessage } from './derived-speed';
-import { LengthRow } from './length-row';
-import { ParameterRow } from './parameter-row';
-
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
 import { InlineMessage } from '@/components/ui/inline-message';
@@ -13,6 +9,9 @@ import { useCalculatorDraft, useCalculatorStore } from '@/hooks/use-calculator-d
 import type { Parameter } from '@/lib/welding/parameters';
 import { MODE_PARAMETERS, SPEED_MODES } from '@/lib/welding/readings';
 
+import { DerivedSpeed, DerivedSpeedMessage } from './derived-speed';
+import { LengthRow } from './length-row';
+import { ParameterRow } from './parameter-row';
 
 /** The mode control and the rows of the selected mode. */
 export function ParameterInputs(): ReactElement {

@@ -2,8 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ParameterSlider } from './parameter-slider';
-
 import { InlineMessage } from '@/components/ui/inline-message';
 import { NumberField } from '@/components/ui/number-field';
 import { Text } from '@/components/ui/text';
@@ -13,6 +11,7 @@ import { setEntry } from '@/lib/calculator/draft-updates';
 import { SPACING } from '@/lib/theme/metrics';
 import { isUnusualValue, PARAMETER_QUANTITIES, type Parameter } from '@/lib/welding/parameters';
 
+import { ParameterSlider } from './parameter-slider';
 
 interface ParameterRowProps {
   parameter: Parameter;

@@ -2,8 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PipeLengthForm } from './pipe-length-form';
-
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -11,6 +9,7 @@ import { useCalculatorStore } from '@/hooks/use-calculator-draft';
 import { setLength } from '@/lib/calculator/draft-updates';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { PipeLengthForm } from './pipe-length-form';
 
 const DIAMETER_SIGN = 'Ø';
 

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CalculatorSheet } from './calculator-sheets';
-import { Gauge } from './gauge';
-
 import { Statistic, StatisticRow } from '@/components/ui/statistic';
 import { KStatistic } from '@/components/welding/k-statistic';
 import { useCalculatorDraft, useDraftEvaluation, useDraftK } from '@/hooks/use-calculator-draft';
@@ -11,6 +8,8 @@ import { useFormatter } from '@/hooks/use-formatter';
 import { getDraftTarget } from '@/lib/calculator/draft';
 import { hasTarget } from '@/lib/welding/target';
 
+import type { CalculatorSheet } from './calculator-sheets';
+import { Gauge } from './gauge';
 
 /** The gauge, arc energy, k and target of the result card. */
 export function ResultDetails({

@@ -2,8 +2,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TimerPanel } from './timer-panel';
-
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useCalculatorDraft, useCalculatorStore } from '@/hooks/use-calculator-draft';
@@ -14,6 +12,7 @@ import { playLimitHaptic } from '@/lib/haptics';
 import { formatDuration } from '@/lib/i18n/duration-text';
 import { isTimerRunning, type ArcTimer } from '@/lib/welding/arc-timer';
 
+import { TimerPanel } from './timer-panel';
 
 /** Shows the time of a started timer, and keeps the screen awake until it is stopped. */
 function ElapsedTimeButton({ timer, onPress }: { timer: ArcTimer; onPress(): void }): ReactElement {

@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TimeWindowChip } from './time-window-chip';
-
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Text } from '@/components/ui/text';
@@ -15,6 +13,7 @@ import { toggleTimerPause } from '@/lib/calculator/draft-updates';
 import { formatDuration } from '@/lib/i18n/duration-text';
 import { isTimerRunning, type ArcTimer } from '@/lib/welding/arc-timer';
 
+import { TimeWindowChip } from './time-window-chip';
 
 /** While the sheet fades out after Stop, it shows the time that was filled in. */
 function getStoppedTimer(timeEntry: CalculatorDraft['entries']['timeS']): ArcTimer {

@@ -3,13 +3,12 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
-import { ErrorBoundary } from './error-boundary';
-
 import { KeyboardBar } from '@/components/ui/keyboard-bar';
 import { ToastHost } from '@/components/ui/toast-host';
 import { useColors } from '@/hooks/use-colors';
 import { useStorageFailureToast } from '@/hooks/use-storage-failure-toast';
 
+import { ErrorBoundary } from './error-boundary';
 
 export function RootStack(): ReactElement {
   const colors = useColors();

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-import { Text } from './text';
-import { Touchable } from './touchable';
-
 import { useColors } from '@/hooks/use-colors';
 import type { ColorToken } from '@/lib/theme/colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger';
 

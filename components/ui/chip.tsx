@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-import { Text } from './text';
-
 import { useColors } from '@/hooks/use-colors';
 import type { ColorToken } from '@/lib/theme/colors';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
 
 export type Tone = 'within' | 'above' | 'below' | 'neutral';
 

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Overlay, type OverlayProps } from './overlay';
-import { Text } from './text';
-
 import { useColors } from '@/hooks/use-colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { Overlay, type OverlayProps } from './overlay';
+import { Text } from './text';
 
 interface DialogProps extends OverlayProps {
   title: string;

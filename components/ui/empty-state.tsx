@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-import { Text } from './text';
-
 import { useColors } from '@/hooks/use-colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
 
 interface EmptyStateProps {
   /** An icon name, or a drawing for the same circle. */

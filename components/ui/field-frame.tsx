@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { InlineMessage } from './inline-message';
-import { Text } from './text';
-
 import { useColors } from '@/hooks/use-colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { InlineMessage } from './inline-message';
+import { Text } from './text';
 
 interface FieldFrameProps {
   label: string;

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-import { Touchable } from './touchable';
-
 import { useColors } from '@/hooks/use-colors';
 import type { ColorToken } from '@/lib/theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/lib/theme/metrics';
 
+import { Icon, type IconName } from './icon';
+import { Touchable } from './touchable';
 
 interface IconButtonProps {
   label: string;

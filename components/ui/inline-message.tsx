@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './icon';
-import { Text } from './text';
-
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ColorToken } from '@/lib/theme/colors';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
 
 type MessageTone = 'error' | 'warning' | 'hint';
 

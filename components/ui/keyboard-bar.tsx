@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardController, KeyboardToolbar } from 'react-native-keyboard-controller';
 
-import { IconButton } from './icon-button';
-import { Text } from './text';
-import { TextButton } from './text-button';
-import { Touchable } from './touchable';
-
 import { useKeypadKeys } from '@/hooks/use-keypad-keys';
 import { useIsKeyboardVisible } from '@/hooks/use-layout';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 import type { KeypadKey } from '@/lib/units/keypad-keys';
 
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { TextButton } from './text-button';
+import { Touchable } from './touchable';
 
 /** The height of the library's toolbar, plus its gap above a keyboard with rounded corners. */
 export const KEYBOARD_BAR_HEIGHT = 54;

@@ -1,15 +1,14 @@
 import { useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type TextInput } from 'react-native';
 
-import { FieldFrame } from './field-frame';
-import { NumberTextInput } from './number-text-input';
-
 import { useColors } from '@/hooks/use-colors';
 import { useEntryError } from '@/hooks/use-entry-error';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNumberInput, type NumberInputOptions } from '@/hooks/use-number-input';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { FieldFrame } from './field-frame';
+import { NumberTextInput } from './number-text-input';
 
 interface NumberFieldProps extends NumberInputOptions {
   label: string;

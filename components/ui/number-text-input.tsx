@@ -1,12 +1,11 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { Text } from './text';
-
 import { useColors } from '@/hooks/use-colors';
 import { SPACING } from '@/lib/theme/metrics';
 import { MAX_FONT_SCALES, TEXT_STYLES } from '@/lib/theme/typography';
 
+import { Text } from './text';
 
 interface NumberTextInputProps {
   label: string;

@@ -2,11 +2,10 @@ import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } 
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useColors } from '@/hooks/use-colors';
 
 import { KeyboardBar } from './keyboard-bar';
 import { ToastHost } from './toast-host';
-
-import { useColors } from '@/hooks/use-colors';
 
 export interface OverlayProps {
   isOpen: boolean;

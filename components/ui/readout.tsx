@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './text';
-
 import { SPACING } from '@/lib/theme/metrics';
 
+import { Text } from './text';
 
 interface ReadoutProps {
   label: string;

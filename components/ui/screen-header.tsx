@@ -2,12 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from './icon-button';
-import { Text } from './text';
-
 import { useGoBack } from '@/hooks/use-go-back';
 import { MIN_TOUCH_SIZE, SPACING } from '@/lib/theme/metrics';
 
+import { IconButton } from './icon-button';
+import { Text } from './text';
 
 interface HeaderProps {
   title: string;

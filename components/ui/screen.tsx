@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { KEYBOARD_BAR_HEIGHT } from './keyboard-bar';
-import { StackHeader, TabHeader } from './screen-header';
-
 import { useColors } from '@/hooks/use-colors';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/lib/theme/metrics';
 
+import { KEYBOARD_BAR_HEIGHT } from './keyboard-bar';
+import { StackHeader, TabHeader } from './screen-header';
 
 interface ScreenProps {
   /** A `tab` has a large title above the tab bar; a `stack` screen has a back button. */

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './text';
-import { Touchable } from './touchable';
-
 import { useColors } from '@/hooks/use-colors';
 import { useIsLargeText } from '@/hooks/use-layout';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { Text } from './text';
+import { Touchable } from './touchable';
 
 interface SegmentedControlProps<Value> {
   label: string;
@@ -31,7 +30,9 @@ export function SegmentedControl<Value extends string | number>({
   const isLargeText = useIsLargeText();
   const backgroundColor = ground === 'surface' ? colors.controlBackground : colors.trackBackground;
   const hasSelection = options.some((option) => option.value === value);
-  const unselectedStyle = hasSelection ? undefined : { borderWidth: 1, borderColor: colors.inputBorder };
+  const unselectedStyle = hasSelection
+    ? undefined
+    : { borderWidth: 1, borderColor: colors.inputBorder };
   const selectedStyle = {
     backgroundColor: colors.selectedControl,
     boxShadow: `0 1px 3px ${colors.shadow}`,

@@ -3,13 +3,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useColors } from '@/hooks/use-colors';
+import { FONTS } from '@/lib/theme/typography';
 
 import { Button } from './button';
 import { Sheet } from './sheet';
 import { Touchable } from './touchable';
-
-import { useColors } from '@/hooks/use-colors';
-import { FONTS } from '@/lib/theme/typography';
 
 interface SelectProps<Value extends string> {
   label: string;

@@ -5,15 +5,14 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useColors } from '@/hooks/use-colors';
+import { useIsKeyboardVisible } from '@/hooks/use-layout';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/lib/theme/metrics';
 
 import { IconButton } from './icon-button';
 import { KEYBOARD_BAR_HEIGHT } from './keyboard-bar';
 import { Overlay, type OverlayProps } from './overlay';
 import { Text } from './text';
-
-import { useColors } from '@/hooks/use-colors';
-import { useIsKeyboardVisible } from '@/hooks/use-layout';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@/lib/theme/metrics';
 
 interface SheetProps extends OverlayProps {
   title: string;

@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Track } from './track';
-
 import { useColors } from '@/hooks/use-colors';
 import { MIN_TOUCH_SIZE, SPACING, TRANSITION_DURATION_MS } from '@/lib/theme/metrics';
 import { getRangeFraction, type Range } from '@/lib/units/range';
 import type { StepDirection } from '@/lib/units/stepping';
 
+import { Track } from './track';
 
 interface SliderProps {
   label: string;

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '@/lib/theme/metrics';
 
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { SPACING } from '@/lib/theme/metrics';
 
 interface StatisticProps {
   label: string;

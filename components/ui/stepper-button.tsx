@@ -1,13 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon } from './icon';
-import { Touchable } from './touchable';
-
 import { useColors } from '@/hooks/use-colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import type { StepDirection } from '@/lib/units/stepping';
 
+import { Icon } from './icon';
+import { Touchable } from './touchable';
 
 interface StepperButtonProps {
   label: string;

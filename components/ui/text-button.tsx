@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
-
-import { SPACING } from '@/lib/theme/metrics';
 
 interface TextButtonProps {
   label: string;

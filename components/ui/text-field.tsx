@@ -1,11 +1,10 @@
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { FieldFrame } from './field-frame';
-
 import { useColors } from '@/hooks/use-colors';
 import { DEFAULT_MAX_FONT_SCALE, TEXT_STYLES } from '@/lib/theme/typography';
 
+import { FieldFrame } from './field-frame';
 
 type InputProps = Pick<
   TextInputProps,

@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { Icon, type IconName } from './icon';
-import { Text } from './text';
-import { TextButton } from './text-button';
-
 import { ColorSchemeContext } from '@/hooks/use-colors';
 import { TOAST_TYPE, type ToastContent } from '@/hooks/use-toast';
 import { COLORS, type ColorToken } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/metrics';
 
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { TextButton } from './text-button';
 
 /** Clears the tab bar and a screen's pinned action, so that the next pass can be started. */
 const BOTTOM_OFFSET = 132;

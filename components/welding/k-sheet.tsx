@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BasisControl } from './basis-control';
-
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { InlineMessage } from '@/components/ui/inline-message';
@@ -18,6 +16,7 @@ import type { HeatInputBasis } from '@/lib/welding/heat-input';
 import { INPUT_RANGES } from '@/lib/welding/parameters';
 import { PROCESS_DEFINITIONS, type Process } from '@/lib/welding/processes';
 
+import { BasisControl } from './basis-control';
 
 interface KFormProps {
   process: Process;

@@ -1,12 +1,12 @@
+import { createFakeServices, type FakeServices } from '@/dev/fakes/create-fake-services';
+import { CORRUPT_IMAGE_URI } from '@/dev/fakes/fake-photo-picker';
+import type { FileContent } from '@/dev/fakes/memory-file-store';
+
 import { canvasJpegEncoder } from './canvas-jpeg-encoder';
 import { drawWeldPhoto } from './draw-weld-photo';
 import { HtmlDatePickerView } from './html-date-picker';
 import { PersistentMap } from './persistent-map';
 import { presentSharedFile } from './present-shared-file';
-
-import { createFakeServices, type FakeServices } from '@/dev/fakes/create-fake-services';
-import { CORRUPT_IMAGE_URI } from '@/dev/fakes/fake-photo-picker';
-import type { FileContent } from '@/dev/fakes/memory-file-store';
 
 const LANDSCAPE_SIZE = { width: 3200, height: 2400 };
 const PORTRAIT_SIZE = { width: 2400, height: 3200 };

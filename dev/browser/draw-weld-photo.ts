@@ -1,7 +1,7 @@
+import { createRandom } from '@/dev/sample-data/random';
+
 import { encodeJpegBlob, scaleToLongEdge, type Size } from './canvas-jpeg-encoder';
 import { createWeldSurface } from './weld-surface';
-
-import { createRandom } from '@/dev/sample-data/random';
 
 /** Shading is per pixel, so it is computed at this size and then scaled. */
 const SHADED_LONG_EDGE_PX = 1024;

@@ -1,3 +1,5 @@
+import type { KeyValueStore, Services } from '@/lib/services';
+
 import { createActivity, type Activity, type SharedFile } from './activity';
 import { FakeDatePickerView } from './fake-date-picker';
 import { createFakeDirectoryPicker } from './fake-directory-picker';
@@ -7,8 +9,6 @@ import { createFakePhotoPicker } from './fake-photo-picker';
 import { createMemoryFileStore, type FileContent } from './memory-file-store';
 import { createMemoryKeyValueStore } from './memory-key-value-store';
 import type { Scenario } from './scenario';
-
-import type { KeyValueStore, Services } from '@/lib/services';
 
 const DOCUMENT_URI = 'file:///documents/';
 

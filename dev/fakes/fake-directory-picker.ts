@@ -1,8 +1,8 @@
+import type { DirectoryPicker } from '@/lib/services';
+
 import { createMemoryDirectory } from './memory-directory';
 import type { FileContent } from './memory-file-store';
 import type { Scenario } from './scenario';
-
-import type { DirectoryPicker } from '@/lib/services';
 
 export function createFakeDirectoryPicker(
   externalFiles: Map<string, FileContent>,

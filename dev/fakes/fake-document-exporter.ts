@@ -1,8 +1,8 @@
-import type { SharedFile } from './activity';
-import type { Scenario } from './scenario';
-
 import type { DocumentExporter, PageLayout } from '@/lib/services';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
+
+import type { SharedFile } from './activity';
+import type { Scenario } from './scenario';
 
 export function createFakeDocumentExporter(
   scenario: Scenario,

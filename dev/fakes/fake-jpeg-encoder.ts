@@ -1,6 +1,6 @@
-import { CORRUPT_IMAGE_URI } from './fake-photo-picker';
-
 import type { EncodedJpeg, JpegEncoder } from '@/lib/services';
+
+import { CORRUPT_IMAGE_URI } from './fake-photo-picker';
 
 const SOURCE_WIDTH_PX = 4032;
 const SOURCE_ASPECT_RATIO = 4 / 3;

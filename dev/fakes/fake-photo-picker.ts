@@ -1,7 +1,7 @@
+import type { PhotoPicker, PhotoPickResult } from '@/lib/services';
+
 import type { Activity } from './activity';
 import type { Scenario } from './scenario';
-
-import type { PhotoPicker, PhotoPickResult } from '@/lib/services';
 
 /** A URI whose content no decoder accepts. */
 export const CORRUPT_IMAGE_URI = 'data:image/jpeg;base64,AAAA';

@@ -1,6 +1,6 @@
-import { createMemoryFileStore, type FileContent } from './memory-file-store';
-
 import type { ExternalDirectory, ExternalFile } from '@/lib/services';
+
+import { createMemoryFileStore, type FileContent } from './memory-file-store';
 
 interface MemoryDirectoryOptions {
   /** The backing map, by path relative to the returned directory. An empty directory has no entry. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { SCENARIO_FLAGS, SCENARIO_LABELS } from '@/dev/fakes/scenario';
+
 import { COMMANDS, type CommandArguments } from './commands';
 import { COLOR_SCHEMES, type PreviewSettings } from './preview-query';
-
-import { SCENARIO_FLAGS, SCENARIO_LABELS } from '@/dev/fakes/scenario';
 
 interface DevPanelProps {
   settings: PreviewSettings;

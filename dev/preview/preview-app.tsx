@@ -1,12 +1,12 @@
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { createBrowserServices, type BrowserServices } from '@/dev/browser/create-browser-services';
+import { ServicesProvider } from '@/hooks/use-services';
+
 import { runCommands, type CommandArguments } from './commands';
 import { loadSettings, type PreviewSettings } from './preview-query';
 import { SystemBars } from './system-bars';
-
-import { createBrowserServices, type BrowserServices } from '@/dev/browser/create-browser-services';
-import { ServicesProvider } from '@/hooks/use-services';
 
 declare global {
   interface Window {

@@ -1,6 +1,6 @@
-import { COMMANDS, type CommandArguments } from './commands';
-
 import { SCENARIO_FLAGS, type Scenario } from '@/dev/fakes/scenario';
+
+import { COMMANDS, type CommandArguments } from './commands';
 
 const STORAGE_KEY = 'preview-query';
 const SETTING_NAMES = ['frame', 'statusBar', 'colorScheme', ...SCENARIO_FLAGS];

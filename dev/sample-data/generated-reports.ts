@@ -1,10 +1,10 @@
-import { buildReport, createIdSequence, type PassTemplate } from './build-report';
-import { createRandom, createUuid, pickInteger, pickItem, type Random } from './random';
-import { createSpeedReadings, createTimedReadings, getLayer } from './sample-passes';
-
 import { MAX_PASS_COUNT, MAX_PHOTO_COUNT, TEXT_LIMITS, type Report } from '@/lib/reports/schemas';
 import type { Range } from '@/lib/units/range';
 import { PROCESS_DEFINITIONS, PROCESSES, type Process } from '@/lib/welding/processes';
+
+import { buildReport, createIdSequence, type PassTemplate } from './build-report';
+import { createRandom, createUuid, pickInteger, pickItem, type Random } from './random';
+import { createSpeedReadings, createTimedReadings, getLayer } from './sample-passes';
 
 const MAX_AGE_DAYS = 5 * 365;
 const LARGEST_REPORT_NUMBER = 99;

@@ -1,7 +1,7 @@
-import type { PassTemplate } from './build-report';
-
 import type { Layer } from '@/lib/reports/schemas';
 import type { LengthSource, Readings } from '@/lib/welding/readings';
+
+import type { PassTemplate } from './build-report';
 
 export function createSpeedReadings(
   currentA: number,

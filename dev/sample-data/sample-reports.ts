@@ -1,3 +1,5 @@
+import type { Report } from '@/lib/reports/schemas';
+
 import { buildReport, createIdSequence, type ReportTemplate } from './build-report';
 import {
   BEARING_PLATE_PASSES,
@@ -6,8 +8,6 @@ import {
   DUPLEX_PASSES,
   TANK_SHELL_PASSES,
 } from './sample-passes';
-
-import type { Report } from '@/lib/reports/schemas';
 
 const TEMPLATES: ReportTemplate[] = [
   {

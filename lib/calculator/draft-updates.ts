@@ -1,5 +1,3 @@
-import { getDraftTarget, type CalculatorDraft } from './draft';
-
 import type { NumberEntry } from '@/lib/units/number-entry';
 import { createRunningTimer, getElapsedS, togglePause } from '@/lib/welding/arc-timer';
 import type { HeatInputBasis } from '@/lib/welding/heat-input';
@@ -8,6 +6,7 @@ import type { Process } from '@/lib/welding/processes';
 import type { LengthSource } from '@/lib/welding/readings';
 import { hasTarget, type Target } from '@/lib/welding/target';
 
+import { getDraftTarget, type CalculatorDraft } from './draft';
 
 /** Any edit of the length makes it a manual one. */
 export function setEntry(

@@ -1,5 +1,3 @@
-import { getDraftTarget, type CalculatorDraft } from './draft';
-
 import { getEntryError, getValidValue } from '@/lib/units/number-entry';
 import { isWithinRange, type Range } from '@/lib/units/range';
 import { createCalculation, type Calculation } from '@/lib/welding/calculation';
@@ -9,6 +7,7 @@ import { MODE_PARAMETERS, readingsSchema, type Readings } from '@/lib/welding/re
 import { solveSpan } from '@/lib/welding/solver';
 import { hasTarget } from '@/lib/welding/target';
 
+import { getDraftTarget, type CalculatorDraft } from './draft';
 
 export type DraftEvaluation =
   | { status: 'valid'; calculation: Calculation }

@@ -1,14 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 
+import type { Services } from '@/lib/services';
+
 import { datePicker } from './date-picker';
 import { directoryPicker } from './directory-picker';
 import { deleteTemporaryExports, documentExporter } from './document-exporter';
 import { createFileStore } from './file-store';
 import { jpegEncoder } from './jpeg-encoder';
 import { photoPicker } from './photo-picker';
-
-import type { Services } from '@/lib/services';
 
 /** Call once per launch. */
 export function createDeviceServices(): Services {

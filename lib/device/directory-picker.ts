@@ -1,9 +1,9 @@
 import { Directory, type File } from 'expo-file-system';
 
+import type { DirectoryPicker, ExternalDirectory, ExternalFile } from '@/lib/services';
+
 import { hasErrorCode } from './error-code';
 import { toBytes, writeAllBytes } from './file-writes';
-
-import type { DirectoryPicker, ExternalDirectory, ExternalFile } from '@/lib/services';
 
 /** Android's code, then iOS's. */
 const CANCELLED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];

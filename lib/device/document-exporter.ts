@@ -4,9 +4,9 @@ import { printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { assertDiskSpace, createParentDirectory, writeLocalFile } from './file-writes';
-
 import type { DocumentExporter, PageLayout } from '@/lib/services';
+
+import { assertDiskSpace, createParentDirectory, writeLocalFile } from './file-writes';
 
 const EXPORTS_DIRECTORY = 'exports';
 

@@ -1,8 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { createParentDirectory, writeLocalFile } from './file-writes';
-
 import type { FileStore } from '@/lib/services';
+
+import { createParentDirectory, writeLocalFile } from './file-writes';
 
 export function createFileStore(): FileStore {
   const root = Paths.document;

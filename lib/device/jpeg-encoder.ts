@@ -6,10 +6,10 @@ import {
   type ImageResult,
 } from 'expo-image-manipulator';
 
-import { assertDiskSpace } from './file-writes';
-
 import type { JpegEncoder } from '@/lib/services';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
+
+import { assertDiskSpace } from './file-writes';
 
 const STORED_QUALITY = 0.8;
 const EMBEDDED_QUALITY = 0.6;

@@ -8,9 +8,9 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 
-import { hasErrorCode } from './error-code';
-
 import type { PhotoPicker, PhotoPickResult } from '@/lib/services';
+
+import { hasErrorCode } from './error-code';
 
 /** Full quality, because the JPEG encoder compresses the image afterwards. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };

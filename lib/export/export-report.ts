@@ -1,12 +1,12 @@
+import { getPhotoPath } from '@/lib/reports/photo-path';
+import type { Report } from '@/lib/reports/schemas';
+import type { Services } from '@/lib/services';
+
 import type { ExportContext } from './export-context';
 import { createFileName } from './file-name';
 import { getPageLayout } from './pdf/page-layout';
 import { buildReportHtml } from './pdf/report-html';
 import { buildReportCsv } from './report-csv';
-
-import { getPhotoPath } from '@/lib/reports/photo-path';
-import type { Report } from '@/lib/reports/schemas';
-import type { Services } from '@/lib/services';
 
 /** About 300 dpi at the printed width. Full-size photos would exhaust the renderer's memory. */
 const PHOTO_LONG_EDGE_PX = 1024;

@@ -1,9 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { unparse } from 'papaparse';
 
-import type { ExportContext } from './export-context';
-import { formatArcEnergy, formatParameter, formatSpeed, formatTemperature } from './pass-values';
-
 import { parseIsoDate } from '@/lib/i18n/local-date';
 import type { Pass, Report } from '@/lib/reports/schemas';
 import type { Quantity } from '@/lib/units/units';
@@ -13,6 +10,9 @@ import { PROCESS_DEFINITIONS } from '@/lib/welding/processes';
 import { hasArLength } from '@/lib/welding/readings';
 import { getTargetBand } from '@/lib/welding/target';
 import { roundTargetLimits } from '@/lib/welding/verdict-precision';
+
+import type { ExportContext } from './export-context';
+import { formatArcEnergy, formatParameter, formatSpeed, formatTemperature } from './pass-values';
 
 type Column = [header: string, formatCell: (pass: Pass, index: number) => string];
 

@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type { Formatter } from './formatter';
-
 import type { EntryError } from '@/lib/units/number-entry';
 import type { Range } from '@/lib/units/range';
 import { roundReading } from '@/lib/units/reading-precision';
 import type { Quantity } from '@/lib/units/units';
 
+import type { Formatter } from './formatter';
 
 function formatShortest(value: number, { decimalSeparator }: Formatter): string {
   return String(value).replace('.', decimalSeparator);

@@ -1,10 +1,6 @@
 import { format as formatWithPattern } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 
-import { loadLanguageResources } from './language-resources';
-import { LANGUAGE_DEFINITIONS, type Language } from './languages';
-import { parseIsoDate } from './local-date';
-
 import type { DecimalSeparator } from '@/lib/units/parse-number';
 import {
   roundComputedValue,
@@ -15,6 +11,10 @@ import type { RoundingMode } from '@/lib/units/rounding';
 import { getDisplayUnits, type Quantity, type Unit, type UnitPreferences } from '@/lib/units/units';
 import type { Target } from '@/lib/welding/target';
 import { roundHeatInput, roundTargetLimits } from '@/lib/welding/verdict-precision';
+
+import { loadLanguageResources } from './language-resources';
+import { LANGUAGE_DEFINITIONS, type Language } from './languages';
+import { parseIsoDate } from './local-date';
 
 type DateStyle = 'dayMonth' | 'short' | 'long' | 'monthYear' | 'dateTime';
 

@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { Formatter } from './formatter';
-
 import type { HeatInputUnit, Unit } from '@/lib/units/units';
 import type { Calculation } from '@/lib/welding/calculation';
 import { PARAMETER_QUANTITIES, type Parameter } from '@/lib/welding/parameters';
 import type { Readings } from '@/lib/welding/readings';
 import { roundHeatInput } from '@/lib/welding/verdict-precision';
 
+import type { Formatter } from './formatter';
 
 const RESULT_DECIMALS = 2;
 

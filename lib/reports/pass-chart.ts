@@ -1,10 +1,10 @@
-import type { Pass } from './schemas';
-
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { Band } from '@/lib/units/range';
 import { getRoundStep } from '@/lib/units/rounding';
 import { getTargetBand, hasTarget, type Target } from '@/lib/welding/target';
 import { roundTargetLimits } from '@/lib/welding/verdict-precision';
+
+import type { Pass } from './schemas';
 
 /** All lengths share one unit. The origin is the top left corner, as in SVG. */
 export interface ChartLayout {

@@ -1,7 +1,7 @@
-import type { Pass } from './schemas';
-
 import type { HeatInputBasis } from '@/lib/welding/heat-input';
 import { getTargetBand } from '@/lib/welding/target';
+
+import type { Pass } from './schemas';
 
 export interface VerdictCounts {
   outsideCount: number;

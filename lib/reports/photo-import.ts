@@ -1,8 +1,8 @@
-import type { ReportRepository } from './report-repository';
-import { MAX_PHOTO_COUNT, type Photo } from './schemas';
-
 import type { JpegEncoder, PhotoPicker } from '@/lib/services';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
+
+import type { ReportRepository } from './report-repository';
+import { MAX_PHOTO_COUNT, type Photo } from './schemas';
 
 const MAX_LONG_EDGE_PX = 2048;
 

@@ -1,3 +1,7 @@
+import type { FileStore, KeyValueStore } from '@/lib/services';
+import type { LoadResult } from '@/lib/storage/stored-value';
+import type { TaskQueue } from '@/lib/storage/task-queue';
+
 import type { EditorDraft } from './editor-draft';
 import type { ReadResult, SaveResult } from './report-results';
 import type { Pass, Report, ReportFields } from './schemas';
@@ -6,10 +10,6 @@ import { createDraftStore } from './storage/draft-store';
 import { createListStore, type ReportListState } from './storage/list-store';
 import { createPhotoStore } from './storage/photo-store';
 import { createReportStore } from './storage/report-store';
-
-import type { FileStore, KeyValueStore } from '@/lib/services';
-import type { LoadResult } from '@/lib/storage/stored-value';
-import type { TaskQueue } from '@/lib/storage/task-queue';
 
 interface ReportRepositoryDependencies {
   keyValueStore: KeyValueStore;

@@ -1,9 +1,9 @@
 import type { z } from 'zod/v3';
 
+import type { KeyValueStore } from '@/lib/services';
+
 import type { TaskQueue } from './task-queue';
 import { decodeVersionedJson, encodeVersionedJson } from './versioned-json';
-
-import type { KeyValueStore } from '@/lib/services';
 
 export interface StorageContext {
   keyValueStore: KeyValueStore;

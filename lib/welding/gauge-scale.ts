@@ -1,7 +1,6 @@
-import type { Target } from './target';
-
 import type { Range } from '@/lib/units/range';
 
+import type { Target } from './target';
 
 /** Covers common manual and semi-automatic welding, in kJ/mm. */
 const SCALE_WITHOUT_TARGET: Range = { min: 0, max: 3 };

@@ -1,7 +1,7 @@
-import { PROCESS_DEFINITIONS, type Process } from './processes';
-
 import { isWithinRange, type Range } from '@/lib/units/range';
 import type { Quantity } from '@/lib/units/units';
+
+import { PROCESS_DEFINITIONS, type Process } from './processes';
 
 /** The valid input range of each quantity, in SI units. */
 export const INPUT_RANGES: Record<Quantity, Range> = {

@@ -1,9 +1,9 @@
 import { z } from 'zod/v3';
 
-import { INPUT_RANGES, type Parameter } from './parameters';
-
 import { isWithinRange } from '@/lib/units/range';
 import type { Quantity } from '@/lib/units/units';
+
+import { INPUT_RANGES, type Parameter } from './parameters';
 
 export const SPEED_MODES = ['speed', 'lengthTime', 'energy'] as const;
 

@@ -1,9 +1,9 @@
+import type { Range } from '@/lib/units/range';
+
 import { calculateHeatInputKjMm } from './heat-input';
 import type { Parameter } from './parameters';
 import type { Readings } from './readings';
 import type { Target } from './target';
-
-import type { Range } from '@/lib/units/range';
 
 /** An equation in one unknown. The value of `parameter` in `readings` is ignored. */
 export interface HeatInputEquation {

@@ -1,8 +1,8 @@
-import { INPUT_RANGES } from './parameters';
-import type { Target } from './target';
-
 import { getEntryError, getValidValue, type NumberEntry } from '@/lib/units/number-entry';
 import { compareToRange } from '@/lib/units/range';
+
+import { INPUT_RANGES } from './parameters';
+import type { Target } from './target';
 
 export interface TargetEntries {
   min: NumberEntry;

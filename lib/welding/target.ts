@@ -1,8 +1,8 @@
 import { z } from 'zod/v3';
 
-import { createQuantitySchema } from './readings';
-
 import { compareToRange, type Band } from '@/lib/units/range';
+
+import { createQuantitySchema } from './readings';
 
 export const targetSchema = z.object({
   targetMin: createQuantitySchema('heatInput').optional(),

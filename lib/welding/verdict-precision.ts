@@ -1,9 +1,9 @@
-import { getTargetBand, type Target } from './target';
-
 import { compareToRange, type Band } from '@/lib/units/range';
 import { roundReading, type DisplayedNumber } from '@/lib/units/reading-precision';
 import { roundToDecimals } from '@/lib/units/rounding';
 import { convertFromSi, type Unit } from '@/lib/units/units';
+
+import { getTargetBand, type Target } from './target';
 
 /** Enough to resolve any difference that the target comparison does not tolerate. */
 const MAX_RESULT_DECIMALS = 11;

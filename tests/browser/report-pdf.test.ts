@@ -1,6 +1,3 @@
-import { launchChromium } from './support/launch-chromium';
-import { printReport } from './support/print-report';
-
 import { createI18n } from '@/lib/i18n/create-i18n';
 import { createFormatter } from '@/lib/i18n/formatter';
 import { LANGUAGES } from '@/lib/i18n/languages';
@@ -13,6 +10,9 @@ import {
   buildVariedPasses,
 } from '@/tests/support/export-reports';
 import { buildPass, buildPhoto, buildReport } from '@/tests/support/report-builders';
+
+import { launchChromium } from './support/launch-chromium';
+import { printReport } from './support/print-report';
 
 const PASS_ROW_PATTERN = /^ ?(\d+) (?:Root|Fill|Cap) /gm;
 

@@ -1,9 +1,8 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 const LIB_DIRECTORY = path.resolve(__dirname, '../../lib');
 export const MODULE_DIRECTORY = path.join(LIB_DIRECTORY, 'native/ar-meter');

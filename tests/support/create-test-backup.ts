@@ -1,7 +1,7 @@
-import { createTestStorage, storeReport } from './create-test-storage';
-
 import { createMemoryDirectory } from '@/dev/fakes/memory-directory';
 import { backUpReports } from '@/lib/export/backup/back-up-reports';
+
+import { createTestStorage, storeReport } from './create-test-storage';
 
 /** Backs up a phone that has one report for each of `overrides`, and returns the backup's files. */
 export async function createTestBackup(...overrides) {

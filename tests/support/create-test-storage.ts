@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildPhoto, buildReport } from './report-builders';
-
 import { createMemoryFileStore } from '@/dev/fakes/memory-file-store';
 import { createMemoryKeyValueStore } from '@/dev/fakes/memory-key-value-store';
 import { createReportRepository } from '@/lib/reports/report-repository';
 import { createTaskQueue } from '@/lib/storage/task-queue';
+
+import { buildPhoto, buildReport } from './report-builders';
 
 const WRITE_METHODS = ['setItem', 'removeItem', 'write', 'move', 'remove'];
 

@@ -1,7 +1,7 @@
-import { buildPass, buildPhoto, buildReport } from './report-builders';
-
 import { LAYERS, MAX_PASS_COUNT, MAX_PHOTO_COUNT, TEXT_LIMITS } from '@/lib/reports/schemas';
 import { PROCESSES } from '@/lib/welding/processes';
+
+import { buildPass, buildPhoto, buildReport } from './report-builders';
 
 export const LENGTH_TIME_READINGS = {
   speedMode: 'lengthTime',

@@ -1,7 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { listChildren, MANIFEST_NAME, type Manifest, type TransferOptions } from './backup-format';
-
 import { getPhotoPath, PHOTOS_DIRECTORY } from '@/lib/reports/photo-path';
 import type { ReportRepository } from '@/lib/reports/report-repository';
 import type { Report } from '@/lib/reports/schemas';
@@ -9,6 +7,8 @@ import { getSnapshotName, SNAPSHOTS_DIRECTORY } from '@/lib/reports/snapshot-pat
 import type { ExternalDirectory, FileStore } from '@/lib/services';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
 import { encodeVersionedJson } from '@/lib/storage/versioned-json';
+
+import { listChildren, MANIFEST_NAME, type Manifest, type TransferOptions } from './backup-format';
 
 const JSON_MIME_TYPE = 'application/json';
 

@@ -1,3 +1,6 @@
+import { parseSnapshotName, SNAPSHOTS_DIRECTORY } from '@/lib/reports/snapshot-path';
+import type { ExternalDirectory, ExternalFile } from '@/lib/services';
+
 import {
   listChildren,
   MANIFEST_NAME,
@@ -6,9 +9,6 @@ import {
   type DirectoryListing,
   type Manifest,
 } from './backup-format';
-
-import { parseSnapshotName, SNAPSHOTS_DIRECTORY } from '@/lib/reports/snapshot-path';
-import type { ExternalDirectory, ExternalFile } from '@/lib/services';
 
 export interface Backup {
   name: string;

@@ -1,10 +1,10 @@
-import { listChildren, type DirectoryListing } from './backup-format';
-
 import { getPhotoPath } from '@/lib/reports/photo-path';
 import { hasSameContent } from '@/lib/reports/report-content';
 import type { ReportRepository } from '@/lib/reports/report-repository';
 import { reportSchema, type Report } from '@/lib/reports/schemas';
 import type { FileStore } from '@/lib/services';
+
+import { listChildren, type DirectoryListing } from './backup-format';
 
 /** The app's own photos are at most 2048 px, or about 4 MB. A file is read into memory whole. */
 const MAX_PHOTO_BYTES = 20 * 1024 * 1024;

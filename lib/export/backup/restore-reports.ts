@@ -1,3 +1,7 @@
+import { PHOTOS_DIRECTORY } from '@/lib/reports/photo-path';
+import type { ExternalDirectory } from '@/lib/services';
+import { DiskFullError } from '@/lib/storage/disk-full-error';
+
 import { listChildren, readJsonFile, type TransferOptions } from './backup-format';
 import { findBackup, listSnapshotFiles, type Backup } from './find-backup';
 import {
@@ -5,10 +9,6 @@ import {
   createReportRestorer,
   type RestoreDependencies,
 } from './restore-report';
-
-import { PHOTOS_DIRECTORY } from '@/lib/reports/photo-path';
-import type { ExternalDirectory } from '@/lib/services';
-import { DiskFullError } from '@/lib/storage/disk-full-error';
 
 /** Each report of the backup is in one count; `missingPhotoCount` counts photos. */
 export interface RestoreSummary {

@@ -1,5 +1,3 @@
-import type { ExportContext } from '../export-context';
-
 import type { Formatter } from '@/lib/i18n/formatter';
 import type { Pass } from '@/lib/reports/schemas';
 import { roundReading } from '@/lib/units/reading-precision';
@@ -7,6 +5,8 @@ import { removeFloatError } from '@/lib/units/rounding';
 import { convertFromSi, convertToSi } from '@/lib/units/units';
 import { hasNonStandardK } from '@/lib/welding/calculation';
 import { JOULES_PER_KILOJOULE, SECONDS_PER_MINUTE } from '@/lib/welding/heat-input';
+
+import type { ExportContext } from '../export-context';
 
 /** Returns "× 60 ÷ 1000". Factors of 1, and those that both lists contain, are omitted. */
 function formatFactors(multipliers: number[], divisors: number[], formatter: Formatter): string {

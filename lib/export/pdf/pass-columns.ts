@@ -1,12 +1,12 @@
-import type { ExportContext } from '../export-context';
-import { formatArcEnergy, formatParameter, formatSpeed, formatTemperature } from '../pass-values';
-
 import { LAYERS, type Pass } from '@/lib/reports/schemas';
 import type { Band } from '@/lib/units/range';
 import type { Quantity } from '@/lib/units/units';
 import { hasNonStandardK } from '@/lib/welding/calculation';
 import { PROCESS_DEFINITIONS, PROCESSES } from '@/lib/welding/processes';
 import { getTargetBand, hasTarget } from '@/lib/welding/target';
+
+import type { ExportContext } from '../export-context';
+import { formatArcEnergy, formatParameter, formatSpeed, formatTemperature } from '../pass-values';
 
 export interface PassColumn {
   label: string;

@@ -1,15 +1,14 @@
-import type { ExportContext } from '../export-context';
-import { formatParameter } from '../pass-values';
-
-import { createLegendLines } from './legend';
-import { markup, splitIntoBlocks, type Markup } from './markup';
-import { createPassColumns, type PassColumn } from './pass-columns';
-import { fitTable } from './table-layout';
-
 import type { Pass } from '@/lib/reports/schemas';
 import { PARAMETER_QUANTITIES } from '@/lib/welding/parameters';
 import { hasArLength } from '@/lib/welding/readings';
 import { getTargetBand } from '@/lib/welding/target';
+
+import type { ExportContext } from '../export-context';
+import { formatParameter } from '../pass-values';
+import { createLegendLines } from './legend';
+import { markup, splitIntoBlocks, type Markup } from './markup';
+import { createPassColumns, type PassColumn } from './pass-columns';
+import { fitTable } from './table-layout';
 
 /** Two blocks fill a page, and one fits under the chart. */
 const ONE_LINE_ROWS_PER_BLOCK = 20;

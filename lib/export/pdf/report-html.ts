@@ -1,14 +1,13 @@
-import type { ExportContext } from '../export-context';
+import { calculatePassStatistics, type PassStatistics } from '@/lib/reports/pass-statistics';
+import type { Pass, Report } from '@/lib/reports/schemas';
+import type { PageLayout } from '@/lib/services';
 
+import type { ExportContext } from '../export-context';
 import { markup, splitIntoBlocks, type Markup } from './markup';
 import { getContentWidthPt } from './page-layout';
 import { renderPassTable } from './pass-table-html';
 import { renderStyles } from './styles';
 import { renderChart, renderField, renderSummary } from './summary-html';
-
-import { calculatePassStatistics, type PassStatistics } from '@/lib/reports/pass-statistics';
-import type { Pass, Report } from '@/lib/reports/schemas';
-import type { PageLayout } from '@/lib/services';
 
 interface ReportDocument {
   report: Report;

@@ -1,6 +1,6 @@
-import { quoteCssString, type Markup } from './markup';
-
 import { COLORS } from '@/lib/theme/colors';
+
+import { quoteCssString, type Markup } from './markup';
 
 const colors = COLORS.light;
 

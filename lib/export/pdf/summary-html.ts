@@ -1,10 +1,9 @@
-import type { ExportContext } from '../export-context';
-
-import { markup, type Markup } from './markup';
-
 import { createPassChart, type ChartBar, type ChartLabel } from '@/lib/reports/pass-chart';
 import type { PassStatistics } from '@/lib/reports/pass-statistics';
 import type { Pass } from '@/lib/reports/schemas';
+
+import { markup, type Markup } from './markup';
+import type { ExportContext } from '../export-context';
 
 const CHART_HEIGHT_PT = 104;
 const CHART_FONT_SIZE_PT = 7.5;

@@ -1,12 +1,11 @@
 import type { z } from 'zod/v3';
 
-import type { ReportEntry } from '../report-entry';
-import { reportSchema, type Report } from '../schemas';
-
-import { createUnqueuedValue } from './writes';
-
 import type { KeyValueStore } from '@/lib/services';
 import type { LoadResult, StoredValue } from '@/lib/storage/stored-value';
+
+import type { ReportEntry } from '../report-entry';
+import { reportSchema, type Report } from '../schemas';
+import { createUnqueuedValue } from './writes';
 
 const headerSchema = reportSchema.omit({ passes: true, photos: true });
 const passesSchema = reportSchema.pick({ revision: true, passes: true });

@@ -1,13 +1,12 @@
+import type { LoadResult } from '@/lib/storage/stored-value';
+
 import { mergeDraft, type EditorDraft } from '../editor-draft';
 import { hasSameContent } from '../report-content';
 import type { SaveResult } from '../report-results';
-
 import type { DraftStore } from './draft-store';
 import type { PhotoStore } from './photo-store';
 import type { ReportStore } from './report-store';
 import { runRecoverableWrite } from './writes';
-
-import type { LoadResult } from '@/lib/storage/stored-value';
 
 interface DraftLifecycleDependencies {
   draftStore: DraftStore;

@@ -1,9 +1,8 @@
-import { editorDraftSchema, type DraftFields, type EditorDraft } from '../editor-draft';
-
-import { createUnqueuedValue } from './writes';
-
 import type { KeyValueStore } from '@/lib/services';
 import type { LoadResult } from '@/lib/storage/stored-value';
+
+import { editorDraftSchema, type DraftFields, type EditorDraft } from '../editor-draft';
+import { createUnqueuedValue } from './writes';
 
 /** Five times the longest valid field. A longer paste could make the whole draft unreadable. */
 const MAX_FIELD_LENGTH = 10_000;

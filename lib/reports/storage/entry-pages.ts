@@ -1,12 +1,11 @@
 import { z } from 'zod/v3';
 
-import { reportEntrySchema, type ReportEntry } from '../report-entry';
-import { MAX_REPORT_COUNT } from '../schemas';
-
-import { createUnqueuedValue, runRecoverableWrite } from './writes';
-
 import type { KeyValueStore } from '@/lib/services';
 import type { StoredValue } from '@/lib/storage/stored-value';
+
+import { reportEntrySchema, type ReportEntry } from '../report-entry';
+import { MAX_REPORT_COUNT } from '../schemas';
+import { createUnqueuedValue, runRecoverableWrite } from './writes';
 
 /** An entry takes at most 36 kB, and Android cannot read back a value over 1 MB. */
 const PAGE_SIZE = 25;

@@ -1,10 +1,9 @@
+import type { FileStore } from '@/lib/services';
+
 import { getPhotoDirectory, getPhotoPath, PHOTOS_DIRECTORY } from '../photo-path';
 import type { ReadResult } from '../report-results';
-
 import type { DraftStore } from './draft-store';
 import { createFileAtomically, runRecoverableWrite } from './writes';
-
-import type { FileStore } from '@/lib/services';
 
 export interface PhotoStore {
   listDirectoryNames(): Promise<string[]>;

@@ -1,7 +1,6 @@
 import { createReportEntry } from '../report-entry';
 import type { ReadResult } from '../report-results';
 import { idSchema, type Report } from '../schemas';
-
 import type { ChildKeys } from './child-keys';
 import type { EntryPages } from './entry-pages';
 import type { PhotoStore } from './photo-store';

@@ -1,3 +1,5 @@
+import type { FileStore, KeyValueStore } from '@/lib/services';
+
 import type { ReportContent } from '../report-content';
 import type { ReadResult, SaveResult } from '../report-results';
 import {
@@ -8,7 +10,6 @@ import {
   reportSchema,
   type Report,
 } from '../schemas';
-
 import { createChildKeys } from './child-keys';
 import { createEntryPages } from './entry-pages';
 import type { ListStore } from './list-store';
@@ -16,8 +17,6 @@ import type { PhotoStore } from './photo-store';
 import { readLatestRevision, recoverReports, repairReport, writeKeys } from './recovery';
 import { createSnapshotStore } from './snapshot-store';
 import { runRecoverableWrite, TEMPORARY_FILE_PATH } from './writes';
-
-import type { FileStore, KeyValueStore } from '@/lib/services';
 
 interface ReportStoreDependencies {
   keyValueStore: KeyValueStore;

@@ -1,3 +1,6 @@
+import type { FileStore } from '@/lib/services';
+import { decodeVersionedJson, encodeVersionedJson } from '@/lib/storage/versioned-json';
+
 import type { ReadResult } from '../report-results';
 import { reportSchema, type Report } from '../schemas';
 import {
@@ -6,11 +9,7 @@ import {
   parseSnapshotName,
   SNAPSHOTS_DIRECTORY,
 } from '../snapshot-path';
-
 import { createFileAtomically, runRecoverableWrite } from './writes';
-
-import type { FileStore } from '@/lib/services';
-import { decodeVersionedJson, encodeVersionedJson } from '@/lib/storage/versioned-json';
 
 const UNREADABLE_DIRECTORY = 'unreadable';
 

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
-
 import serveHandler from 'serve-handler';
 
 import { launchChromium } from './launch-chromium';

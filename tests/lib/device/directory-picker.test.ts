@@ -1,7 +1,7 @@
-import { Directory, disk, resetDisk } from './file-system-mock';
-
 import { directoryPicker } from '@/lib/device/directory-picker';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
+
+import { Directory, disk, resetDisk } from './file-system-mock';
 
 jest.mock('expo-file-system', () => require('./file-system-mock'));
 

@@ -2,9 +2,9 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { disk, resetDisk } from './file-system-mock';
-
 import { deleteTemporaryExports, documentExporter } from '@/lib/device/document-exporter';
+
+import { disk, resetDisk } from './file-system-mock';
 
 jest.mock('expo-file-system', () => require('./file-system-mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

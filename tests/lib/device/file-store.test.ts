@@ -1,7 +1,7 @@
-import { disk, File, resetDisk } from './file-system-mock';
-
 import { createFileStore } from '@/lib/device/file-store';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
+
+import { disk, File, resetDisk } from './file-system-mock';
 
 jest.mock('expo-file-system', () => require('./file-system-mock'));
 

@@ -1,9 +1,9 @@
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { disk, resetDisk } from './file-system-mock';
-
 import { jpegEncoder } from '@/lib/device/jpeg-encoder';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
+
+import { disk, resetDisk } from './file-system-mock';
 
 jest.mock('expo-file-system', () => require('./file-system-mock'));
 jest.mock('expo-image-manipulator', () => ({

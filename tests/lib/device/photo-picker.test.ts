@@ -5,9 +5,9 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { disk, resetDisk } from './file-system-mock';
-
 import { photoPicker } from '@/lib/device/photo-picker';
+
+import { disk, resetDisk } from './file-system-mock';
 
 jest.mock('expo-file-system', () => require('./file-system-mock'));
 jest.mock('expo-image-picker', () => ({
