@@ -6,6 +6,7 @@ import {
   createInitialDraft,
   type CalculatorDraft,
 } from '@/lib/calculator/draft';
+import { createInitialFinderDraft, finderDraftSchema, type FinderDraft } from '@/lib/finder/draft';
 import {
   INITIAL_PREFERENCES,
   preferencesSchema,
@@ -33,6 +34,7 @@ export interface AppStores {
   preferences: PersistedStore<Preferences>;
   processDefaults: PersistedStore<ProcessDefaults>;
   calculatorDraft: PersistedStore<CalculatorDraft>;
+  finderDraft: PersistedStore<FinderDraft>;
 }
 
 /** Reads settings and drafts only; reports are not read at start-up. */
@@ -56,12 +58,20 @@ export async function loadAppStores({ keyValueStore, fileStore }: Services): Pro
     loadPersistedStore(persistence, 'defaults', processDefaultsSchema, {}),
   ]);
   const { heatInputBasis } = preferences.getState();
-  const calculatorDraft = await loadPersistedStore(
-    persistence,
-    'calculatorDraft',
-    calculatorDraftSchema,
-    createInitialDraft(heatInputBasis),
-  );
+  const [calculatorDraft, finderDraft] = await Promise.all([
+    loadPersistedStore(
+      persistence,
+      'calculatorDraft',
+      calculatorDraftSchema,
+      createInitialDraft(heatInputBasis),
+    ),
+    loadPersistedStore(
+      persistence,
+      'finderDraft',
+      finderDraftSchema,
+      createInitialFinderDraft(heatInputBasis),
+    ),
+  ]);
 
   return {
     persistence,
@@ -70,5 +80,6 @@ export async function loadAppStores({ keyValueStore, fileStore }: Services): Pro
     preferences,
     processDefaults,
     calculatorDraft,
+    finderDraft,
   };
 }
