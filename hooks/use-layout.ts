@@ -3,6 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 const LARGE_TEXT_SCALE = 1.3;
 const SHORT_SCREEN_HEIGHT = 700;
+const NARROW_SCREEN_WIDTH = 360;
 
 /** True if the system text size leaves no room for controls side by side. */
 export function useIsLargeText(): boolean {
@@ -13,6 +14,12 @@ export function useIsLargeText(): boolean {
 export function useIsShortScreen(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height < SHORT_SCREEN_HEIGHT || fontScale > LARGE_TEXT_SCALE;
+}
+
+/** True if a line holds little text, because the screen is small or the text is large. */
+export function useIsNarrowScreen(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width < NARROW_SCREEN_WIDTH || fontScale > LARGE_TEXT_SCALE;
 }
 
 export function useIsKeyboardVisible(): boolean {

@@ -68,8 +68,8 @@ const styles = StyleSheet.create({
   row: {
     gap: SPACING.xs,
     paddingHorizontal: 14,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
+    paddingTop: 6,
+    paddingBottom: 2,
   },
   header: {
     flexDirection: 'row',

@@ -40,6 +40,6 @@ export function InlineMessage({ tone, message }: InlineMessageProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  message: { flexDirection: 'row', gap: 5, paddingHorizontal: 2, paddingBottom: SPACING.xs / 2 },
+  message: { flexDirection: 'row', gap: 5, paddingHorizontal: 2, paddingBottom: SPACING.xs },
   icon: { paddingTop: 1 },
 });

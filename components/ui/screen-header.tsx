@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
-    minHeight: 52,
+    minHeight: MIN_TOUCH_SIZE,
     alignContent: 'center',
     paddingHorizontal: SPACING.lg,
   },

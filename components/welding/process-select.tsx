@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Select } from '@/components/ui/select';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
+import { useIsNarrowScreen } from '@/hooks/use-layout';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 import { PROCESS_DEFINITIONS, PROCESSES, type Process } from '@/lib/welding/processes';
 
@@ -14,28 +15,33 @@ interface ProcessSelectProps {
   onChange(process: Process): void;
 }
 
-function formatDesignations(process: Process): string {
+/** Returns the ISO 4063 number, and the US name if it differs from the displayed `name`. */
+function formatDesignations(process: Process, name: string): string {
   const { isoNumber, usName } = PROCESS_DEFINITIONS[process];
-  return `${isoNumber} · ${usName}`;
+  return usName === name ? String(isoNumber) : `${isoNumber} · ${usName}`;
 }
 
 export function ProcessSelect({ process, onChange }: ProcessSelectProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isNarrowScreen = useIsNarrowScreen();
+  const getName = (value: Process): string => t(`processes.${value}.name`);
   const options = PROCESSES.map((value) => ({
     value,
-    label: `${t(`processes.${value}.name`)} ${formatDesignations(value)} – ${t(`processes.${value}.description`)}`,
+    label: `${getName(value)} ${formatDesignations(value, getName(value))} – ${t(`processes.${value}.description`)}`,
   }));
 
   return (
     <Select label={t('processes.label')} options={options} value={process} onChange={onChange}>
       <View style={[styles.pill, { backgroundColor: colors.surface, borderColor: colors.border }]}>
         <Text variant="button" maxFontSizeMultiplier={1.3}>
-          {t(`processes.${process}.name`)}
+          {getName(process)}
         </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {formatDesignations(process)}
-        </Text>
+        {!isNarrowScreen && (
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {formatDesignations(process, getName(process))}
+          </Text>
+        )}
         <Icon name="chevron-down" size={16} />
       </View>
     </Select>

@@ -14,7 +14,6 @@ export function setEntry(
   parameter: Parameter,
   entry: NumberEntry,
 ): CalculatorDraft {
-  if (entry === draft.entries[parameter]) return draft;
   return {
     ...draft,
     entries: { ...draft.entries, [parameter]: entry },

@@ -17,18 +17,22 @@ export async function renderApp({
   route = '/',
   preferences,
   wrapper: Wrapper,
+  routeOverrides = {},
 } = {}) {
   if (preferences) {
     services.values.set('prefs', encodeVersionedJson({ ...INITIAL_PREFERENCES, ...preferences }));
   }
-  renderRouter('./app', {
-    initialUrl: route,
-    wrapper: ({ children }) => (
-      <ServicesProvider services={services}>
-        {Wrapper ? <Wrapper>{children}</Wrapper> : children}
-      </ServicesProvider>
-    ),
-  });
+  renderRouter(
+    { appDir: './app', overrides: routeOverrides },
+    {
+      initialUrl: route,
+      wrapper: ({ children }) => (
+        <ServicesProvider services={services}>
+          {Wrapper ? <Wrapper>{children}</Wrapper> : children}
+        </ServicesProvider>
+      ),
+    },
+  );
   await flushPendingWork();
   return { services, user: userEvent.setup() };
 }

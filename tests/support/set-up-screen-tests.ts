@@ -1,8 +1,16 @@
 import 'react-native-gesture-handler/jestSetup';
+import { AppState, Dimensions } from 'react-native';
 
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
+// The library's own mock has a keyboard that never opens. `setKeyboardVisible` opens this one.
+jest.mock('react-native-keyboard-controller', () => {
+  const { createStore, useStore } = require('zustand');
+  const keyboardStore = createStore(() => ({ isVisible: false }));
+  return {
+    ...require('react-native-keyboard-controller/jest'),
+    keyboardStore,
+    useKeyboardState: (selector) => useStore(keyboardStore, selector),
+  };
+});
 
 // React Native's own mock never calls `onDismiss`. A real Modal calls it on iOS only.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
@@ -22,3 +30,9 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 });
 
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+beforeEach(() => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  require('react-native-keyboard-controller').keyboardStore.setState({ isVisible: false });
+  AppState.addEventListener.mockClear();
+});

@@ -19,7 +19,9 @@ export async function openTab(user, name) {
 }
 
 export function getField(label) {
-  return screen.getByLabelText(label, { exact: true });
+  // A segment or a button can have the same name as a field.
+  const elements = screen.getAllByLabelText(label, { exact: true });
+  return elements.findLast((element) => element.type === 'TextInput') ?? elements.at(-1);
 }
 
 /** Focuses the field named `label`, replaces its text and leaves it. */
