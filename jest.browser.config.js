@@ -6,4 +6,9 @@ module.exports = {
   transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
   testTimeout: 180_000,
   maxWorkers: 2,
+  maxConcurrency: require('node:os').availableParallelism(),
+  // Functions that run in the page must not depend on Babel's helpers.
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+  },
 };
