@@ -6,11 +6,7 @@ import type { ArcParameter } from '@/lib/welding/parameters';
 import { PROCESSES } from '@/lib/welding/processes';
 import { createQuantitySchema } from '@/lib/welding/readings';
 
-export const ARC_PARAMETERS = [
-  'currentA',
-  'voltageV',
-  'speedMmMin',
-] as const satisfies ArcParameter[];
+const ARC_PARAMETERS = ['currentA', 'voltageV', 'speedMmMin'] as const satisfies ArcParameter[];
 
 export const TARGET_MODES = ['single', 'range'] as const;
 
@@ -56,3 +52,10 @@ export function createInitialFinderDraft(heatInputBasis: HeatInputBasis): Finder
     diametersMm: {},
   };
 }
+
+/** The two parameters that are entered when solving for each unknown, in display order. */
+export const KNOWN_PARAMETERS: Record<ArcParameter, [ArcParameter, ArcParameter]> = {
+  currentA: ['voltageV', 'speedMmMin'],
+  voltageV: ['currentA', 'speedMmMin'],
+  speedMmMin: ['currentA', 'voltageV'],
+};
