@@ -1,10 +1,18 @@
+import { randomUUID } from 'expo-crypto';
 import { useRouter } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
-import { MAX_PASS_COUNT, MAX_REPORT_COUNT, type Report } from '@/lib/reports/schemas';
+import { getLocalToday } from '@/lib/i18n/local-date';
+import {
+  createDraftFromReport,
+  createNewDraft,
+  type EditorDraft,
+} from '@/lib/reports/editor-draft';
+import { MAX_REPORT_COUNT, type Report } from '@/lib/reports/schemas';
 
 import { useAppStores } from './use-app-stores';
-import { useShowToast } from './use-toast';
+import { useEditorSessions } from './use-editor-sessions';
+import { useOpenPassEditor } from './use-open-pass-editor';
+import { useShowSaveFailure } from './use-show-save-failure';
 
 interface EditorOpeners {
   openNewReport(): void;
@@ -15,26 +23,26 @@ interface EditorOpeners {
 
 /** At the report or pass limit, a function shows a message instead of opening the editor. */
 export function useOpenEditor(): EditorOpeners {
-  const { t } = useTranslation();
   const router = useRouter();
-  const showToast = useShowToast();
+  const sessions = useEditorSessions();
   const { reportRepository } = useAppStores();
+  const { openNewPass } = useOpenPassEditor();
+  const showSaveFailure = useShowSaveFailure();
+
+  function openDraft(draft: EditorDraft): void {
+    sessions.startReport(draft);
+    router.navigate('/report/edit');
+  }
 
   return {
     openNewReport() {
-      if (reportRepository.getListState().entries.length < MAX_REPORT_COUNT) {
-        router.navigate('/report/edit');
-      } else {
-        showToast({ tone: 'error', message: t('editor.reportLimit', { limit: MAX_REPORT_COUNT }) });
+      if (reportRepository.getListState().entries.length >= MAX_REPORT_COUNT) {
+        showSaveFailure({ status: 'limitReached', limit: 'reports' });
+        return;
       }
+      openDraft(createNewDraft(randomUUID(), getLocalToday()));
     },
-    editReport: (report) => router.navigate(`/report/edit?reportId=${report.id}`),
-    addPass(report) {
-      if (report.passes.length < MAX_PASS_COUNT) {
-        router.navigate(`/report/pass?reportId=${report.id}`);
-      } else {
-        showToast({ tone: 'error', message: t('editor.passLimit', { limit: MAX_PASS_COUNT }) });
-      }
-    },
+    editReport: (report) => openDraft(createDraftFromReport(report)),
+    addPass: (report) => openNewPass(report.id, report.passes, 'report'),
   };
 }

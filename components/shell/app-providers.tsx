@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AppStoresProvider } from '@/hooks/use-app-stores';
 import { ColorSchemeContext } from '@/hooks/use-colors';
+import { EditorSessionsProvider } from '@/hooks/use-editor-sessions';
 import { LocalizationProvider } from '@/hooks/use-formatter';
 import { KeypadKeysProvider } from '@/hooks/use-keypad-keys';
 import { ToastProvider } from '@/hooks/use-toast';
@@ -18,7 +19,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
           <AppStoresProvider>
             <LocalizationProvider>
               <KeypadKeysProvider>
-                <ToastProvider>{children}</ToastProvider>
+                <ToastProvider>
+                  <EditorSessionsProvider>{children}</EditorSessionsProvider>
+                </ToastProvider>
               </KeypadKeysProvider>
             </LocalizationProvider>
           </AppStoresProvider>

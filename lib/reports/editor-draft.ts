@@ -67,6 +67,28 @@ export function mergeDraft(draft: EditorDraft, latest: Report | undefined): Repo
   return {
     ...toReportFields(draft.fields),
     passes: [...draft.passes, ...appendedPasses],
-    photos: draft.photos,
+    photos: draft.photos.map((photo) => ({
+      ...photo,
+      caption: photo.caption?.trim() || undefined,
+    })),
   };
+}
+
+function hasSameItems<Item>(first: Item[], second: Item[]): boolean {
+  return (
+    first.length === second.length &&
+    first.every(
+      (item, index) =>
+        item === second[index] || JSON.stringify(item) === JSON.stringify(second[index]),
+    )
+  );
+}
+
+/** Runs for every keystroke, so it serializes only the items that are not identical. */
+export function hasDraftChanges(draft: EditorDraft, original: EditorDraft): boolean {
+  return !(
+    hasSameItems(Object.values(draft.fields), Object.values(original.fields)) &&
+    hasSameItems(draft.passes, original.passes) &&
+    hasSameItems(draft.photos, original.photos)
+  );
 }

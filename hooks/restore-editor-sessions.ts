@@ -1,0 +1,61 @@
+import type { PassEdit } from '@/lib/calculator/pass-edit';
+import { getLocalToday } from '@/lib/i18n/local-date';
+import {
+  createDraftFromReport,
+  createNewDraft,
+  type EditorDraft,
+} from '@/lib/reports/editor-draft';
+import type { ReportRepository } from '@/lib/reports/report-repository';
+
+import type { EditorSessions } from './editor-sessions';
+
+async function readOriginal(
+  repository: ReportRepository,
+  { reportId }: EditorDraft,
+): Promise<EditorDraft> {
+  const result = await repository.readReport(reportId);
+  return result.status === 'valid'
+    ? createDraftFromReport(result.report)
+    : createNewDraft(reportId, getLocalToday());
+}
+
+/** False if the pass was saved just before the app was killed, or if its draft is gone. */
+async function isPassEditPending(
+  repository: ReportRepository,
+  { reportId, destination, passId }: PassEdit,
+  reportDraft: EditorDraft | undefined,
+): Promise<boolean> {
+  if (destination === 'editorDraft') return reportDraft?.reportId === reportId;
+  const result = await repository.readReport(reportId);
+  return result.status !== 'valid' || !result.report.passes.some(({ id }) => id === passId);
+}
+
+/**
+ * Starts a session for each stored draft. Without one, it reads two keys and no report data.
+ * An unreadable draft is set aside, so that it is reported once. Rejects if storage fails.
+ */
+export async function restoreEditorSessions(
+  sessions: EditorSessions,
+  repository: ReportRepository,
+): Promise<{ hasUnreadableDraft: boolean }> {
+  const [reportResult, passResult] = await Promise.all([
+    repository.loadDraft(),
+    sessions.storedPassEdit.load(),
+  ]);
+  const reportDraft = reportResult.status === 'valid' ? reportResult.value : undefined;
+  const storedPass = passResult.status === 'valid' ? passResult.value : null;
+  const isPassPending =
+    storedPass !== null && (await isPassEditPending(repository, storedPass.edit, reportDraft));
+
+  if (reportDraft) sessions.startReport(await readOriginal(repository, reportDraft), reportDraft);
+  if (isPassPending) sessions.startPass(storedPass.edit, storedPass.draft);
+  if (reportDraft || isPassPending) sessions.state.setState({ isReopenPending: true });
+
+  if (reportResult.status === 'unreadable') await repository.discardDraft();
+  if (passResult.status === 'unreadable' || (storedPass && !isPassPending)) {
+    await sessions.storedPassEdit.save(null);
+  }
+  return {
+    hasUnreadableDraft: reportResult.status === 'unreadable' || passResult.status === 'unreadable',
+  };
+}
