@@ -16,6 +16,8 @@ interface IconButtonProps {
   /** Draws a circle behind the icon, for use over a picture. */
   fill?: ColorToken;
   isDisabled?: boolean;
+  /** Makes the button a switch with this state. */
+  isChecked?: boolean;
 }
 
 export function IconButton({
@@ -25,11 +27,14 @@ export function IconButton({
   color,
   fill,
   isDisabled,
+  isChecked,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
     <Touchable
       label={label}
+      role={isChecked === undefined ? 'button' : 'switch'}
+      aria-checked={isChecked}
       onPress={onPress}
       disabled={isDisabled}
       style={[styles.button, fill && { backgroundColor: colors[fill] }]}

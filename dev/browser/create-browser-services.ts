@@ -2,6 +2,7 @@ import { createFakeServices, type FakeServices } from '@/dev/fakes/create-fake-s
 import { CORRUPT_IMAGE_URI } from '@/dev/fakes/fake-photo-picker';
 import type { FileContent } from '@/dev/fakes/memory-file-store';
 
+import { createCameraDisplay } from './camera-display';
 import { canvasJpegEncoder } from './canvas-jpeg-encoder';
 import { drawWeldPhoto } from './draw-weld-photo';
 import { HtmlDatePickerView } from './html-date-picker';
@@ -46,6 +47,7 @@ export async function createBrowserServices(): Promise<BrowserServices> {
     createImageUri,
     getFileUri: createFileUriResolver(files),
     onShare: presentSharedFile,
+    cameraDisplay: createCameraDisplay(),
   });
   return {
     ...services,

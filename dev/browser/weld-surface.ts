@@ -63,10 +63,13 @@ function createNoise(random: Random): (x: number, y: number) => number {
 }
 
 /** Models a rippled bead on brushed plate. Coordinates are pixels along and across the bead. */
-export function createWeldSurface(seed: number): (along: number, across: number) => SurfacePoint {
+export function createWeldSurface(
+  seed: number,
+  fixedHalfWidth?: number,
+): (along: number, across: number) => SurfacePoint {
   const random = createRandom(seed);
   const getNoise = createNoise(random);
-  const halfWidth = mix(80, 125, random());
+  const halfWidth = fixedHalfWidth ?? mix(80, 125, random());
   const rippleSpacing = halfWidth * mix(0.2, 0.36, random());
   const tintWidth = halfWidth * mix(0.7, 1.2, random());
 

@@ -1,6 +1,9 @@
 import type { KeyValueStore, Services } from '@/lib/services';
 
 import { createActivity, type Activity, type SharedFile } from './activity';
+import { createFakeArMeter } from './ar/fake-ar-meter';
+import { createSimulatedCamera, type SimulatedCamera } from './ar/simulated-camera';
+import type { CameraDisplay } from './ar/simulated-camera-view';
 import { FakeDatePickerView } from './fake-date-picker';
 import { createFakeDirectoryPicker } from './fake-directory-picker';
 import { createFakeDocumentExporter } from './fake-document-exporter';
@@ -27,9 +30,10 @@ interface FakeServicesOptions extends Partial<FakeDevice> {
   getFileUri?: (path: string) => string;
   createImageUri?: (imageIndex: number) => Promise<string>;
   onShare?: (file: SharedFile) => void;
+  cameraDisplay?: CameraDisplay;
 }
 
-export type FakeServices = Services & FakeDevice;
+export type FakeServices = Services & FakeDevice & { arCamera: SimulatedCamera };
 
 function createFakeKeyValueStore(values: Map<string, string>, scenario: Scenario): KeyValueStore {
   const store = createMemoryKeyValueStore({ values });
@@ -57,7 +61,9 @@ export function createFakeServices({
   getFileUri = (path) => DOCUMENT_URI + path,
   createImageUri,
   onShare,
+  cameraDisplay,
 }: FakeServicesOptions = {}): FakeServices {
+  const arCamera = createSimulatedCamera(scenario, cameraDisplay);
   return {
     values,
     files,
@@ -80,6 +86,8 @@ export function createFakeServices({
       onShare?.(file);
     }),
     datePicker: { View: FakeDatePickerView, presentation: 'inline' },
+    arCamera,
+    arMeter: createFakeArMeter(arCamera, scenario),
     async openSystemSettings() {
       activity.systemSettingsOpenCount += 1;
     },

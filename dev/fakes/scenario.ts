@@ -10,9 +10,33 @@ export const SCENARIO_LABELS = {
   notABackup: 'Directory is not a backup',
 };
 
-export type ScenarioFlag = keyof typeof SCENARIO_LABELS;
+export const AR_SCENARIO_LABELS = {
+  arUnsupported: 'Unsupported',
+  arAvailabilityUnknown: 'Support unknown',
+  arNotice: 'ARCore notice',
+  arInstallRequired: 'Install required',
+  arInstallFailure: 'Install fails',
+  arPermissionPending: 'Permission pending',
+  arInitializing: 'Initializing',
+  arNoSurface: 'No surface',
+  arInsufficientLight: 'Too dark',
+  arExcessiveMotion: 'Moving too fast',
+  arInsufficientFeatures: 'No features',
+  arRelocalizing: 'Relocalizing',
+  arCameraUnavailable: 'Camera in use',
+  arTrackingLost: 'Tracking lost',
+  arInterrupted: 'Interrupted',
+  arSessionFailure: 'Camera error',
+  arFixedLength: 'Fixed length',
+  arCancelled: 'Always cancelled',
+};
 
-export const SCENARIO_FLAGS = Object.keys(SCENARIO_LABELS) as ScenarioFlag[];
+export type ScenarioFlag = keyof typeof SCENARIO_LABELS | keyof typeof AR_SCENARIO_LABELS;
+
+export const SCENARIO_FLAGS = Object.keys({
+  ...SCENARIO_LABELS,
+  ...AR_SCENARIO_LABELS,
+}) as ScenarioFlag[];
 
 /** The active failure states. The fakes read it on every call, so it can be changed at any time. */
 export type Scenario = Partial<Record<ScenarioFlag, boolean>>;

@@ -30,6 +30,10 @@ body:has(.system-bars) > div[style*='safe-area-inset-top'] {
   pointer-events: none;
 }
 
+body:has(.camera-display) .system-bars {
+  color: #f3f4f6;
+}
+
 .status-bar {
   display: flex;
   align-items: center;
@@ -57,4 +61,20 @@ body:has(.system-bars) > div[style*='safe-area-inset-top'] {
     17px Inter_500Medium,
     system-ui,
     sans-serif;
+}
+
+.camera-display {
+  position: absolute;
+  inset: 0;
+  overflow: hidden;
+  background: linear-gradient(#191b1e, #34373b);
+}
+
+.camera-display * {
+  position: absolute;
+  transform-origin: 0 0;
+}
+
+.camera-display canvas {
+  translate: -50% -50%;
 }

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { SCENARIO_FLAGS, SCENARIO_LABELS } from '@/dev/fakes/scenario';
+import {
+  AR_SCENARIO_LABELS,
+  SCENARIO_FLAGS,
+  SCENARIO_LABELS,
+  type ScenarioFlag,
+} from '@/dev/fakes/scenario';
 
 import { COMMANDS, type CommandArguments } from './commands';
 import { COLOR_SCHEMES, type PreviewSettings } from './preview-query';
@@ -12,6 +17,19 @@ interface DevPanelProps {
 }
 
 export function DevPanel({ settings, onChangeSetting, onRestart }: DevPanelProps): ReactElement {
+  function renderFlags(labels: Partial<Record<ScenarioFlag, string>>): ReactElement[] {
+    return SCENARIO_FLAGS.filter((flag) => flag in labels).map((flag) => (
+      <label key={flag} title={`?${flag}=1`}>
+        {labels[flag]}
+        <input
+          type="checkbox"
+          checked={settings.scenario[flag]}
+          onChange={({ target }) => onChangeSetting(flag, target.checked ? '1' : '0')}
+        />
+      </label>
+    ));
+  }
+
   return (
     <aside className="dev-panel">
       <header>
@@ -51,18 +69,11 @@ export function DevPanel({ settings, onChangeSetting, onRestart }: DevPanelProps
       </div>
 
       <h2>Failure states</h2>
-      <div className="flags">
-        {SCENARIO_FLAGS.map((flag) => (
-          <label key={flag} title={`?${flag}=1`}>
-            {SCENARIO_LABELS[flag]}
-            <input
-              type="checkbox"
-              checked={settings.scenario[flag]}
-              onChange={({ target }) => onChangeSetting(flag, target.checked ? '1' : '0')}
-            />
-          </label>
-        ))}
-      </div>
+      <div className="flags">{renderFlags(SCENARIO_LABELS)}</div>
+
+      <h2>AR states</h2>
+      <div className="flags two-columns">{renderFlags(AR_SCENARIO_LABELS)}</div>
+      <p>The arrow keys move the simulated camera over a 300 mm weld.</p>
     </aside>
   );
 }

@@ -41,6 +41,9 @@
 
 .dev-panel {
   width: 340px;
+  max-height: min(868px, 100vh);
+  overflow-y: auto;
+  scrollbar-width: thin;
 }
 
 .dev-panel h1 {
@@ -116,6 +119,15 @@
 
 .flags label + label {
   border-top: 1px solid var(--border);
+}
+
+.flags.two-columns {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+}
+
+.flags.two-columns label:nth-child(2) {
+  border-top: 0;
 }
 
 .flags input {

@@ -28,7 +28,11 @@ async function startServices(commands: CommandArguments): Promise<BrowserService
   // Applied after the commands, so that `diskFull` does not prevent storing the sample data.
   const applyScenario = (): void => void Object.assign(services.scenario, loadSettings().scenario);
   applyScenario();
-  window.addEventListener('storage', applyScenario);
+  window.addEventListener('storage', () => {
+    applyScenario();
+    // A change in the panel counts as a return from the system settings.
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
 
   window.previewServices = services;
   performance.mark('services-ready');

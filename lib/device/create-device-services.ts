@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking } from 'react-native';
 
+import { createArMeter } from '@/lib/ar/ar-meter';
 import type { Services } from '@/lib/services';
 
+import { createArCamera } from './ar-camera';
 import { datePicker } from './date-picker';
 import { directoryPicker } from './directory-picker';
 import { deleteTemporaryExports, documentExporter } from './document-exporter';
@@ -15,6 +17,7 @@ export function createDeviceServices(): Services {
   // The next launch tries again, so a failure must not stop this one.
   deleteTemporaryExports().catch((error) => console.warn('Cache cleanup failed:', error));
 
+  const arCamera = createArCamera();
   return {
     keyValueStore: AsyncStorage,
     fileStore: createFileStore(),
@@ -23,6 +26,8 @@ export function createDeviceServices(): Services {
     jpegEncoder,
     documentExporter,
     datePicker,
+    arCamera,
+    arMeter: createArMeter(arCamera),
     openSystemSettings: () => Linking.openSettings(),
   };
 }

@@ -1,6 +1,7 @@
 import { getPhotoPath } from '@/lib/reports/photo-path';
 import type { Report } from '@/lib/reports/schemas';
 import type { Services } from '@/lib/services';
+import { rejectAfterTimeout } from '@/lib/timeout';
 
 import type { ExportContext } from './export-context';
 import { createFileName } from './file-name';
@@ -38,16 +39,6 @@ async function encodePhoto(
   return jpegEncoder
     .encodeBase64(fileStore.getUri(path), PHOTO_LONG_EDGE_PX)
     .catch(() => undefined);
-}
-
-function rejectAfterTimeout<Result>(promise: Promise<Result>, timeoutMs: number): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`Timed out: timeoutMs=${timeoutMs}`)),
-      timeoutMs,
-    );
-    promise.finally(() => clearTimeout(timer)).then(resolve, reject);
-  });
 }
 
 /**
