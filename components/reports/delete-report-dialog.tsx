@@ -13,6 +13,8 @@ interface DeleteReportDialogProps {
   onClose(): void;
   /** Called after the report was deleted and the dialog is gone, so it can navigate. */
   onDeleted?(): void;
+  /** Called once the dialog is gone if the report was not deleted. */
+  onCancelled?(): void;
 }
 
 /** Asks, deletes the stored report, and shows the outcome in a toast. */
@@ -21,6 +23,7 @@ export function DeleteReportDialog({
   isOpen,
   onClose,
   onDeleted,
+  onCancelled,
 }: DeleteReportDialogProps): ReactElement {
   const { t } = useTranslation();
   const { reportRepository } = useAppStores();
@@ -52,6 +55,7 @@ export function DeleteReportDialog({
       onClose={closeUnlessDeleting}
       onDismissed={() => {
         if (status === 'deleted') onDeleted?.();
+        else onCancelled?.();
         setStatus('asking');
       }}
     >

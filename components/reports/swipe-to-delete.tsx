@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useColors } from '@/hooks/use-colors';
+import { SPACING } from '@/lib/theme/metrics';
+
+interface SwipeToDeleteProps {
+  onDelete(): void;
+  children: ReactNode;
+}
+
+/** The button is hidden from screen readers; `children` must offer the same accessibility action. */
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+
+  function renderAction(swipeable: SwipeableMethods): ReactElement {
+    return (
+      <View aria-hidden>
+        <Touchable
+          label={t('common.delete')}
+          tabIndex={-1}
+          onPress={() => {
+            swipeable.close();
+            onDelete();
+          }}
+          style={[styles.action, { backgroundColor: colors.danger }]}
+        >
+          <Icon name="trash-outline" size={22} color="onDanger" />
+          <Text variant="label" color="onDanger">
+            {t('common.delete')}
+          </Text>
+        </Touchable>
+      </View>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      overshootRight={false}
+      childrenContainerStyle={{ backgroundColor: colors.surface }}
+      renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    flex: 1,
+    minWidth: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+  },
+});
