@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileStore } from '@/lib/services';
 
@@ -23,8 +24,9 @@ export function createFileStore(): FileStore {
     },
     async list(path) {
       const directory = new Directory(root, path);
-      // `info` returns the names in one call; `list` would construct a native object per entry.
-      return directory.exists ? (directory.info().files ?? []) : [];
+      // `Directory.info` reads the size of every descendant and `Directory.list` constructs a native
+      // object per entry. Both block the JS thread, and on Android return nothing after an I/O error.
+      return directory.exists ? readDirectoryAsync(directory.uri) : [];
     },
     exists: async (path) => new File(root, path).exists,
     getUri: (path) => Paths.join(root, path),

@@ -4,6 +4,7 @@ import { DiskFullError } from '@/lib/storage/disk-full-error';
 import { disk, File, resetDisk } from './file-system-mock';
 
 jest.mock('expo-file-system', () => require('./file-system-mock'));
+jest.mock('expo-file-system/legacy', () => require('./file-system-mock'));
 
 const fileStore = createFileStore();
 
@@ -55,6 +56,13 @@ test.each([
   await fileStore.remove(path);
 
   expect(await fileStore.list('photos/a')).toHaveLength(expectedCount);
+});
+
+test('rejects the listing of an unreadable directory', async () => {
+  await fileStore.write('photos/a/1.jpg', 'x');
+  disk.isListable = false;
+
+  await expect(fileStore.list('photos/a')).rejects.toThrow('could not be read');
 });
 
 test('does not move onto an existing file', async () => {

@@ -2,7 +2,12 @@
 export const disk = {};
 
 export function resetDisk() {
-  Object.assign(disk, { files: new Map(), availableBytes: 1e9, maxWrittenBytes: Infinity });
+  Object.assign(disk, {
+    files: new Map(),
+    availableBytes: 1e9,
+    maxWrittenBytes: Infinity,
+    isListable: true,
+  });
 }
 
 function join(...segments) {
@@ -31,9 +36,6 @@ export class Directory {
   }
   list() {
     return this.descendantUris.map((uri) => new File(uri));
-  }
-  info() {
-    return { files: this.list().map((file) => file.name) };
   }
 }
 
@@ -66,6 +68,11 @@ export class File {
   delete() {
     if (!disk.files.delete(this.uri)) throw new Error('path does not exist');
   }
+}
+
+export async function readDirectoryAsync(uri) {
+  if (!disk.isListable) throw new Error('Directory could not be read');
+  return new Directory(uri).list().map((file) => file.name);
 }
 
 export const Paths = {
