@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import type { TextInputProps } from 'react-native';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
 
 import { parseEntry, type NumberEntry } from '@/lib/units/number-entry';
 import type { Quantity } from '@/lib/units/units';
@@ -15,6 +15,7 @@ export interface NumberInputOptions {
 }
 
 interface NumberInput {
+  inputRef: RefObject<TextInput | null>;
   isFocused: boolean;
   inputProps: TextInputProps;
 }
@@ -35,7 +36,16 @@ export function useNumberInput({
   const unit = formatter.units[quantity];
   const [isFocused, setIsFocused] = useState(false);
   const [typed, setTyped] = useState<{ text: string; entry: NumberEntry; unit: string }>();
+  const inputRef = useRef<TextInput>(null);
   const selection = useRef({ start: 0, end: 0 });
+  const [requestedSelection, requestSelection] = useState<{ start: number; end: number }>();
+
+  // In an effect, so that the input already has the text that the selection refers to.
+  useEffect(() => {
+    if (!requestedSelection) return;
+    selection.current = requestedSelection;
+    inputRef.current?.setSelection?.(requestedSelection.start, requestedSelection.end);
+  }, [requestedSelection]);
 
   function getText(): string {
     // A slider or stepper can change the entry while the field keeps the focus.
@@ -54,16 +64,18 @@ export function useNumberInput({
 
   useOfferKeypadKeys(isFocused, unit, formatter.decimalSeparator, (key) => {
     const { start, end } = selection.current;
-    selection.current = { start: start + 1, end: start + 1 };
+    requestSelection({ start: start + 1, end: start + 1 });
     changeText(text.slice(0, start) + key + text.slice(end));
   });
 
   return {
+    inputRef,
     isFocused,
     inputProps: {
       value: text,
       inputMode: 'decimal',
-      selectTextOnFocus: true,
+      // Android also selects all at the next layout, which would make a digit replace the first.
+      selectTextOnFocus: typed === undefined,
       autoCorrect: false,
       maxLength: MAX_TEXT_LENGTH,
       onChangeText: changeText,
@@ -71,7 +83,8 @@ export function useNumberInput({
         selection.current = event.nativeEvent.selection;
       },
       onFocus: () => {
-        selection.current = { start: 0, end: text.length };
+        // On iOS, `selectTextOnFocus` does not apply to a direct tap.
+        requestSelection({ start: 0, end: text.length });
         setIsFocused(true);
       },
       onBlur: () => {

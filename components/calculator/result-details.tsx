@@ -26,10 +26,7 @@ export function ResultDetails({
   const evaluation = useDraftEvaluation();
   const calculation = evaluation.status === 'valid' ? evaluation.calculation : undefined;
 
-  // With k = 1 the arc energy is the judged value, and needs the same digits as the heat input.
-  const arcEnergy =
-    calculation &&
-    formatter.formatHeatInput(calculation.arcEnergyKjMm, calculation.k === 1 ? target : {});
+  const arcEnergy = calculation && formatter.formatArcEnergy(calculation);
 
   return (
     <>

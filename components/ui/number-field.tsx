@@ -1,5 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import { Pressable, StyleSheet, type TextInput } from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
 import { useEntryError } from '@/hooks/use-entry-error';
@@ -27,8 +27,7 @@ export function NumberField({
 }: NumberFieldProps): ReactElement {
   const colors = useColors();
   const formatter = useFormatter();
-  const inputRef = useRef<TextInput>(null);
-  const { isFocused, inputProps } = useNumberInput(options);
+  const { inputRef, isFocused, inputProps } = useNumberInput(options);
   const error = useEntryError(options.quantity, options.entry);
   const focusInput = (): void => inputRef.current?.focus();
   const isFilled = variant === 'filled';

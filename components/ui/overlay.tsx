@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useColors } from '@/hooks/use-colors';
 
 import { KeyboardBar } from './keyboard-bar';
-import { ToastHost } from './toast-host';
+import { ModalToastHost } from './toast-host';
 
 export interface OverlayProps {
   isOpen: boolean;
@@ -47,7 +47,7 @@ export function Overlay({ isOpen, onClose, onDismissed, children }: OverlayProps
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
         <KeyboardBar />
-        {isOpen && <ToastHost position="top" />}
+        {isOpen && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -53,7 +53,7 @@ function WheelSelect<Value extends string>(props: SelectProps<Value>): ReactElem
       >
         <Picker
           testID="select-wheel"
-          aria-label={label}
+          accessibilityLabel={label}
           selectedValue={wheelValue}
           onValueChange={setWheelValue}
           itemStyle={[styles.wheelItem, { color: colors.text }]}

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { ColorSchemeContext } from '@/hooks/use-colors';
-import { TOAST_TYPE, type ToastContent } from '@/hooks/use-toast';
+import { TOAST_TYPE, useToastCount, type ToastContent } from '@/hooks/use-toast';
 import { COLORS, type ColorToken } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/metrics';
 
@@ -52,7 +52,6 @@ function renderToast({
 
 const TOAST_CONFIG: ToastConfig = { [TOAST_TYPE]: renderToast };
 
-/** Toasts render beneath native modals, so the root and each modal mount a host. */
 export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
@@ -63,6 +62,14 @@ export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactEl
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );
+}
+
+/**
+ * Toasts render beneath native modals, so each modal has a host too. The library uses the host
+ * that registered last, and the key makes this one register again for each toast.
+ */
+export function ModalToastHost(): ReactElement {
+  return <ToastHost key={useToastCount()} position="top" />;
 }
 
 const styles = StyleSheet.create({

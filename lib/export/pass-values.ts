@@ -23,8 +23,3 @@ export function formatTemperature({ interpassTemperatureC }: Pass, formatter: Fo
     ? ''
     : formatter.formatReading('temperature', interpassTemperatureC);
 }
-
-/** With k = 1 the arc energy is the heat input, so it gets the digits that the verdict needs. */
-export function formatArcEnergy(pass: Pass, formatter: Formatter): string {
-  return formatter.formatHeatInput(pass.arcEnergyKjMm, pass.k === 1 ? pass : undefined);
-}

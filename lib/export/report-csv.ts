@@ -12,7 +12,7 @@ import { getTargetBand } from '@/lib/welding/target';
 import { roundTargetLimits } from '@/lib/welding/verdict-precision';
 
 import type { ExportContext } from './export-context';
-import { formatArcEnergy, formatParameter, formatSpeed, formatTemperature } from './pass-values';
+import { formatParameter, formatSpeed, formatTemperature } from './pass-values';
 
 type Column = [header: string, formatCell: (pass: Pass, index: number) => string];
 
@@ -69,7 +69,7 @@ function createColumns(report: Report, { t, formatter }: ExportContext): Column[
     [formatHeader('temperature'), (pass) => formatTemperature(pass, formatter)],
     [
       formatHeader('heatInput', t('quantities.arcEnergy')),
-      (pass) => formatArcEnergy(pass, formatter),
+      (pass) => formatter.formatArcEnergy(pass),
     ],
     [t('csv.basis'), (pass) => t(`pdf.bases.${pass.heatInputBasis}`)],
     [t('quantities.k'), (pass) => formatter.formatReading('k', pass.k)],

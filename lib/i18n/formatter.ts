@@ -9,6 +9,7 @@ import {
 } from '@/lib/units/reading-precision';
 import type { RoundingMode } from '@/lib/units/rounding';
 import { getDisplayUnits, type Quantity, type Unit, type UnitPreferences } from '@/lib/units/units';
+import type { Calculation } from '@/lib/welding/calculation';
 import type { Target } from '@/lib/welding/target';
 import { roundHeatInput, roundTargetLimits } from '@/lib/welding/verdict-precision';
 
@@ -33,6 +34,8 @@ export interface Formatter {
   formatComputedValue(quantity: Quantity, siValue: number, mode?: RoundingMode): string;
   /** A heat input or arc energy. Pass `target` wherever the value appears with a verdict. */
   formatHeatInput(valueKjMm: number, target?: Target): string;
+  /** With k = 1 the arc energy is the judged value, so it gets the digits of the heat input. */
+  formatArcEnergy(calculation: Calculation): string;
   /** "0.60–1.00", "≥ 0.60" or "≤ 1.00"; empty without a target. */
   formatTarget(target: Target): string;
   /** `isoText` is a local `YYYY-MM-DD` date or an ISO timestamp. */
@@ -63,6 +66,10 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
     return label;
   }
 
+  function formatHeatInput(valueKjMm: number, target: Target = {}): string {
+    return formatNumber(roundHeatInput(valueKjMm, target, units.heatInput, decimals));
+  }
+
   function formatTarget(target: Target): string {
     const { min, max } = roundTargetLimits(target, units.heatInput);
     if (min && max) return `${formatNumber(min)}–${formatNumber(max)}`;
@@ -82,8 +89,9 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
       formatNumber(roundReading(siValue, units[quantity], mode)),
     formatComputedValue: (quantity, siValue, mode) =>
       formatNumber(roundComputedValue(siValue, units[quantity], mode)),
-    formatHeatInput: (valueKjMm, target = {}) =>
-      formatNumber(roundHeatInput(valueKjMm, target, units.heatInput, decimals)),
+    formatHeatInput,
+    formatArcEnergy: (calculation) =>
+      formatHeatInput(calculation.arcEnergyKjMm, calculation.k === 1 ? calculation : {}),
     formatDate: (isoText, style) =>
       formatWithPattern(parseIsoDate(isoText), t(`datePatterns.${style}`), {
         locale: loadLanguageResources(language).dateLocale,

@@ -6,7 +6,7 @@ import { PROCESS_DEFINITIONS, PROCESSES } from '@/lib/welding/processes';
 import { getTargetBand, hasTarget } from '@/lib/welding/target';
 
 import type { ExportContext } from '../export-context';
-import { formatArcEnergy, formatParameter, formatSpeed, formatTemperature } from '../pass-values';
+import { formatParameter, formatSpeed, formatTemperature } from '../pass-values';
 
 export interface PassColumn {
   label: string;
@@ -78,7 +78,7 @@ export function createPassColumns(passes: Pass[], { t, formatter }: ExportContex
       formatTemperature(pass, formatter),
     ),
     createNumberColumn(t('pdf.columns.arcEnergy'), 'heatInput', (pass) =>
-      formatArcEnergy(pass, formatter),
+      formatter.formatArcEnergy(pass),
     ),
     createNumberColumn('k', 'k', formatK),
     { ...heatInputColumn, className: 'heat-input' },
