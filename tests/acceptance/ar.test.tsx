@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import { addPoints, renderArScreen } from '../support/ar-actions';
+import { getHeatInput } from '../support/calculator-queries';
+import { getField, pressButton, replaceText } from '../support/user-actions';
+
+test('check 6: measuring between two points and tapping "Use" fills the length', async () => {
+  const app = await renderArScreen();
+
+  await addPoints(app);
+  await pressButton(app.user, 'Use');
+
+  expect(getField('Length')).toHaveDisplayValue('300');
+});
+
+test('check 7: a denied camera permission shows its message', async () => {
+  await renderArScreen({ scenario: { cameraDenied: true } });
+
+  expect(screen.getByRole('heading', { name: 'Camera access is off' })).toBeOnTheScreen();
+});
+
+test('check 7: manual entry still works after a denial', async () => {
+  const { user } = await renderArScreen({ scenario: { cameraDenied: true } });
+
+  await pressButton(user, 'Type the length');
+  await replaceText(user, 'Length', '300');
+
+  expect(getHeatInput()).toHaveTextContent('0.80');
+});
