@@ -72,7 +72,6 @@ export function FinderScreen(): ReactElement {
         <UnknownControl />
         <TargetSection />
         <KnownValues draft={draft} solution={solution} />
-        <ConsumableCard draft={draft} values={solution?.values} />
         <Section title={t(`finder.table.${draft.targetMode}`)}>
           {solution ? (
             <ValueTable solution={solution} />
@@ -82,6 +81,7 @@ export function FinderScreen(): ReactElement {
             </Card>
           )}
         </Section>
+        <ConsumableCard draft={draft} values={solution?.values} />
         {solution?.values && <WindowChartCard solution={solution} values={solution.values} />}
       </Screen>
       <KSheet

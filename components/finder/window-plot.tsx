@@ -63,9 +63,9 @@ export function WindowPlot({ chart, width, height }: WindowPlotProps): ReactElem
         </ClipPath>
       </Defs>
       <Path d={gridPath} stroke={colors.border} />
-      {chart.window.length > 0 && (
+      {chart.windowCorners.length > 0 && (
         <Path
-          d={formatPath(chart.window)}
+          d={formatPath(chart.windowCorners)}
           fill={colors.targetZone}
           fillOpacity={0.2}
           clipPath={`url(#${CLIP_ID})`}

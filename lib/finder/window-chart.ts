@@ -27,8 +27,8 @@ export interface WindowChart {
   yTicks: Tick[];
   /** One line for each limit, or one for a single target value. */
   lines: [Point, Point][];
-  /** The corners of the on-target area; empty for a single target value. */
-  window: Point[];
+  /** The on-target area; empty for a single target value. */
+  windowCorners: Point[];
   selectedPoint: Point;
 }
 
@@ -72,32 +72,32 @@ export function createWindowChart(
   const startRatio = xAxis.siRange.min / knownValue;
   const endRatio = xAxis.siRange.max / knownValue;
   const rowValues = rows.map((row) => row.exactSiValue);
+  const isRange = hasTarget(limits);
+  const lineValues = (
+    isRange ? [exactSpan.min, exactSpan.max] : [rowValues[MIDDLE_ROW_INDEX]]
+  ).filter((value) => value !== undefined);
+  // The axis covers every row, so that it does not change with the selection.
+  const yValues = [
+    ...rowValues,
+    ...lineValues.flatMap((value) => [value * startRatio, value * endRatio]),
+  ];
   const yAxis = createAxis(
-    {
-      min: Math.min(...rowValues) * startRatio,
-      max: Math.min(Math.max(...rowValues) * endRatio, yInputRange.max),
-    },
+    { min: Math.min(...yValues), max: Math.min(Math.max(...yValues), yInputRange.max) },
     units[PARAMETER_QUANTITIES[unknown]],
     [bottom, top],
     MAX_INTERVAL_COUNT,
   );
 
-  function createLine(siValue: number): [Point, Point] {
-    return [
-      { x: left, y: yAxis.getPosition(siValue * startRatio) },
-      { x: right, y: yAxis.getPosition(siValue * endRatio) },
-    ];
-  }
-  const createEdge = (y: number): [Point, Point] => [
-    { x: left, y },
-    { x: right, y },
+  const createLine = (siValue: number): [Point, Point] => [
+    { x: left, y: yAxis.getPosition(siValue * startRatio) },
+    { x: right, y: yAxis.getPosition(siValue * endRatio) },
   ];
-  const lowerLine = exactSpan.min === undefined ? undefined : createLine(exactSpan.min);
-  const upperLine = exactSpan.max === undefined ? undefined : createLine(exactSpan.max);
-  const [lowerStart, lowerEnd] = lowerLine ?? createEdge(bottom);
-  const [upperStart, upperEnd] = upperLine ?? createEdge(top);
-  const isRange = hasTarget(limits);
-  const targetValue = rowValues[MIDDLE_ROW_INDEX] ?? values[unknown];
+  const createBoundary = (siValue: number | undefined, edgeY: number): Point[] =>
+    siValue === undefined ? [left, right].map((x) => ({ x, y: edgeY })) : createLine(siValue);
+  const windowCorners = [
+    ...createBoundary(exactSpan.min, bottom),
+    ...createBoundary(exactSpan.max, top).reverse(),
+  ];
 
   return {
     plot: { left, right, top, bottom },
@@ -109,10 +109,8 @@ export function createWindowChart(
     },
     xTicks: xAxis.ticks,
     yTicks: yAxis.ticks,
-    lines: isRange
-      ? [lowerLine, upperLine].filter((line) => line !== undefined)
-      : [createLine(targetValue)],
-    window: isRange ? [lowerStart, lowerEnd, upperEnd, upperStart] : [],
+    lines: lineValues.map(createLine),
+    windowCorners: isRange ? windowCorners : [],
     selectedPoint: { x: xAxis.getPosition(knownValue), y: yAxis.getPosition(values[unknown]) },
   };
 }

@@ -2,7 +2,10 @@ export async function runTour(context) {
   const { t, page, capture, openTab, pressButton, pressRadio, fillField, selectOption } = context;
   const scrollToLastRow = () => page.getByRole('radio').last().scrollIntoViewIfNeeded();
   const scrollToChart = () =>
-    page.getByText(t('finder.chart.onTarget')).evaluate((element) => element.scrollIntoView());
+    page
+      .getByRole('img')
+      .last()
+      .evaluate((chart) => chart.scrollIntoView({ block: 'nearest' }));
 
   await openTab(t('tabs.finder'));
   await capture('fresh-install');
@@ -34,6 +37,8 @@ export async function runTour(context) {
   await capture('range-chart');
 
   await selectOption(t('finder.consumable.kinds.tungsten'), '2.4');
+  await scrollToChart();
+  await capture('consumable-size');
   await fillField(t('quantities.speed'), '200');
   await capture('unusual-answer');
   await fillField(t('quantities.speed'), '800');
