@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { DefaultFactorsScreen } from '@/components/settings/default-factors-screen';
+
+export default function DefaultFactorsRoute(): ReactElement {
+  return <DefaultFactorsScreen />;
+}
