@@ -41,9 +41,10 @@ export function PassChart({ passes }: { passes: Pass[] }): ReactElement {
   const colors = useColors();
   const formatter = useFormatter();
   const [width, setWidth] = useState(0);
+  // The margin keeps the marker of a narrow last bar inside the drawing.
   const chart = createPassChart(
     passes,
-    { width, height: CHART_HEIGHT, fontSize: FONT_SIZE },
+    { width: width - MARKER_SIZE / 2, height: CHART_HEIGHT, fontSize: FONT_SIZE },
     formatter,
   );
   const outsideBars = chart.bars.filter(isOutsideTarget);

@@ -42,39 +42,42 @@ export function ReportRow({ entry, onDelete }: ReportRowProps): ReactElement {
   return (
     // Without the key, a recycled row would keep the open state of another report.
     <SwipeToDelete key={entry.id} onDelete={requestDeletion}>
-      <Touchable
-        label={entry.title}
-        aria-valuetext={joinFacts([details, status])}
-        accessibilityActions={[{ name: 'delete', label: t('deleteReport.action') }]}
-        onAccessibilityAction={requestDeletion}
-        onPress={() => router.navigate(`/report/${entry.id}`)}
-        onLongPress={requestDeletion}
-        testID="report-row"
-        style={styles.row}
-      >
-        <View style={[styles.thumbnail, { backgroundColor: colors.controlBackground }]}>
-          {entry.firstPhotoId ? (
-            <PhotoImage reportId={entry.id} photoId={entry.firstPhotoId} />
-          ) : (
-            <Icon name="document-text-outline" size={24} color="textMuted" />
-          )}
-        </View>
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {entry.title}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {details}
-          </Text>
-          {status !== '' && (
-            <View style={styles.chips}>
-              <VerdictChip counts={entry} />
-              {entry.restoredFrom && <RestoredCopyChip />}
-            </View>
-          )}
-        </View>
-        <Icon name="chevron-forward" size={18} color="textMuted" />
-      </Touchable>
+      {(isSwiped) => (
+        <Touchable
+          disabled={isSwiped}
+          label={entry.title}
+          aria-valuetext={joinFacts([details, status])}
+          accessibilityActions={[{ name: 'delete', label: t('deleteReport.action') }]}
+          onAccessibilityAction={requestDeletion}
+          onPress={() => router.navigate(`/report/${entry.id}`)}
+          onLongPress={requestDeletion}
+          testID="report-row"
+          style={styles.row}
+        >
+          <View style={[styles.thumbnail, { backgroundColor: colors.controlBackground }]}>
+            {entry.firstPhotoId ? (
+              <PhotoImage reportId={entry.id} photoId={entry.firstPhotoId} />
+            ) : (
+              <Icon name="document-text-outline" size={24} color="textMuted" />
+            )}
+          </View>
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {entry.title}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {details}
+            </Text>
+            {status !== '' && (
+              <View style={styles.chips}>
+                <VerdictChip counts={entry} />
+                {entry.restoredFrom && <RestoredCopyChip />}
+              </View>
+            )}
+          </View>
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </Touchable>
+      )}
     </SwipeToDelete>
   );
 }

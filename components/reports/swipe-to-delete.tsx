@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
@@ -13,13 +13,15 @@ import { SPACING } from '@/lib/theme/metrics';
 
 interface SwipeToDeleteProps {
   onDelete(): void;
-  children: ReactNode;
+  /** The row must ignore presses while `isSwiped`, or releasing a swipe could count as one. */
+  children(isSwiped: boolean): ReactNode;
 }
 
 /** The button is hidden from screen readers; `children` must offer the same accessibility action. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function renderAction(swipeable: SwipeableMethods): ReactElement {
     return (
@@ -44,11 +46,14 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 
   return (
     <ReanimatedSwipeable
+      testID="swipe-row"
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
       renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}
     >
-      {children}
+      {children(isSwiped)}
     </ReanimatedSwipeable>
   );
 }

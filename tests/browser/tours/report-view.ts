@@ -77,7 +77,7 @@ export async function runTour(context) {
   await restart(getRoute(99));
   await findControl('button', t('common.edit')).waitFor();
   await capture('largest');
-  await page.getByTestId('min-heat-input').evaluate((element) => element.scrollIntoView());
+  await page.getByTestId('min-heat-input').scrollIntoViewIfNeeded();
   await capture('largest-chart');
 
   await restart(getRoute(77));

@@ -1,18 +1,12 @@
-async function swipeLeft(page, row) {
-  const { x, y, width, height } = await row.boundingBox();
-  await page.mouse.move(x + width - 40, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 180, y + height / 2, { steps: 8 });
-  await page.mouse.up();
-}
+import { failNextListLoad } from '../support/fail-next-list-load';
+import { swipeReportRow } from '../support/swipe-report-row';
 
 export async function runTour(context) {
-  const { t, page, capture, pressButton, openTab, findControl, setScenario, restart } = context;
+  const { t, page, capture, pressButton, openTab, findControl, restart } = context;
 
-  await setScenario({ keyValueReadFailure: true });
+  await failNextListLoad(page);
   await openTab(t('tabs.reports'));
   await capture('load-failed');
-  await setScenario({ keyValueReadFailure: false });
   await pressButton(t('common.retry'));
   await capture('empty');
 
@@ -20,9 +14,9 @@ export async function runTour(context) {
   await findControl('button', 'Crane boom, joint B4').waitFor();
   await capture('list');
 
-  await swipeLeft(page, findControl('button', 'Duplex spool PQR 114'));
+  const deleteButton = await swipeReportRow(page, 'Duplex spool PQR 114', t('common.delete'));
   await capture('swiped');
-  await page.getByLabel(t('common.delete'), { exact: true }).nth(1).click();
+  await deleteButton.click();
   await capture('delete-dialog');
   await pressButton(t('common.cancel'));
 

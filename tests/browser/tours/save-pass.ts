@@ -1,11 +1,12 @@
+import { failNextListLoad } from '../support/fail-next-list-load';
+
 export async function runTour(context) {
   const { t, capture, pressButton, pressRadio, fillField, findControl, setScenario } = context;
   const openSheet = () => pressButton(t('calculator.saveToReport'));
 
-  await setScenario({ keyValueReadFailure: true });
+  await failNextListLoad(context.page);
   await openSheet();
   await capture('load-failed');
-  await setScenario({ keyValueReadFailure: false });
   await pressButton(t('common.retry'));
   await capture('no-reports');
 
