@@ -24,14 +24,20 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
         { backgroundColor: colors.surface },
       ]}
     >
-      {!isFirst && <Divider />}
       {children}
+      {!isFirst && (
+        <View style={styles.divider}>
+          <Divider />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   segment: { overflow: 'hidden' },
+  // FlashList ignores a height difference of one point, which would leave a gap between rows.
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });
