@@ -3,22 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Statistic, StatisticRow } from '@/components/ui/statistic';
 import { KStatistic } from '@/components/welding/k-statistic';
-import { useFinderDraft, useFinderK } from '@/hooks/use-finder';
+import { useFinderDraft, useFinderK, useFinderResult } from '@/hooks/use-finder';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { FinderSolution } from '@/lib/finder/evaluate-draft';
 import { calculatePaceS, getPaceLengthMm } from '@/lib/finder/pace';
 import { PARAMETER_QUANTITIES } from '@/lib/welding/parameters';
-
-interface SolutionProps {
-  solution: FinderSolution | undefined;
-}
 
 const NO_VALUE = '–';
 
 /** A single target value has no span, so the heat input of the selected row replaces it. */
-function HeatInputStatistic({ solution }: SolutionProps): ReactElement {
+function HeatInputStatistic(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { solution } = useFinderResult();
   const heatInputKjMm = solution?.selectedRow.heatInputKjMm;
   return (
     <Statistic
@@ -29,9 +25,10 @@ function HeatInputStatistic({ solution }: SolutionProps): ReactElement {
   );
 }
 
-function SpanStatistic({ solution }: SolutionProps): ReactElement {
+function SpanStatistic(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { solution } = useFinderResult();
   const unknown = useFinderDraft((draft) => draft.unknown);
 
   function getTexts(): { label: string; value: string } {
@@ -48,9 +45,10 @@ function SpanStatistic({ solution }: SolutionProps): ReactElement {
   return <Statistic {...getTexts()} unit={unit} testID="span-value" />;
 }
 
-function PaceStatistic({ solution }: SolutionProps): ReactElement {
+function PaceStatistic(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { solution } = useFinderResult();
   const lengthMm = getPaceLengthMm(formatter.units.length);
   const length = formatter.appendUnit(formatter.formatReading('length', lengthMm), 'length');
   const paceS =
@@ -67,19 +65,16 @@ function PaceStatistic({ solution }: SolutionProps): ReactElement {
 }
 
 /** The permitted span, k and pace of the answer card. */
-export function AnswerDetails({
-  solution,
-  onPressK,
-}: SolutionProps & { onPressK(): void }): ReactElement {
+export function AnswerDetails({ onPressK }: { onPressK(): void }): ReactElement {
   const process = useFinderDraft((draft) => draft.process);
   const basis = useFinderDraft((draft) => draft.heatInputBasis);
   const isRange = useFinderDraft((draft) => draft.targetMode === 'range');
   const k = useFinderK();
   return (
     <StatisticRow>
-      {isRange ? <SpanStatistic solution={solution} /> : <HeatInputStatistic solution={solution} />}
+      {isRange ? <SpanStatistic /> : <HeatInputStatistic />}
       <KStatistic process={process} k={k} basis={basis} onPress={onPressK} />
-      <PaceStatistic solution={solution} />
+      <PaceStatistic />
     </StatisticRow>
   );
 }

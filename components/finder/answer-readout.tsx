@@ -3,30 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
 import { Readout } from '@/components/ui/readout';
+import { useFinderResult } from '@/hooks/use-finder';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { FinderDraft } from '@/lib/finder/draft';
-import { getSolution, type FinderEvaluation } from '@/lib/finder/evaluate-draft';
 import { getConsumableBand, isUnusualAnswer } from '@/lib/finder/guidance';
 import { PARAMETER_QUANTITIES } from '@/lib/welding/parameters';
 
 interface AnswerReadoutProps {
-  draft: FinderDraft;
-  evaluation: FinderEvaluation;
   isCompact: boolean;
   testID: string;
 }
 
 /** The answer of the selected row, or a chip that says why there is none. */
-export function AnswerReadout({
-  draft,
-  evaluation,
-  isCompact,
-  testID,
-}: AnswerReadoutProps): ReactElement {
+export function AnswerReadout({ isCompact, testID }: AnswerReadoutProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { draft, evaluation, solution } = useFinderResult();
   const quantity = PARAMETER_QUANTITIES[draft.unknown];
-  const answer = getSolution(evaluation)?.selectedRow.value;
+  const answer = solution?.selectedRow.value;
 
   function renderStatus(): ReactElement | undefined {
     if (evaluation.status !== 'solved') {

@@ -1,38 +1,39 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { InlineMessage } from '@/components/ui/inline-message';
 import { ResultPanel } from '@/components/ui/result-panel';
 import { BasisControl } from '@/components/welding/basis-control';
-import { useAppStores } from '@/hooks/use-app-stores';
-import { useFinderEvaluation } from '@/hooks/use-finder';
+import { FinderResultProvider, useFinderResult } from '@/hooks/use-finder';
 import { useFormatter } from '@/hooks/use-formatter';
-import { getSolution } from '@/lib/finder/evaluate-draft';
 import { formatOutOfRange } from '@/lib/finder/guidance-text';
 import { getFinderSettings, type FinderSettings } from '@/lib/finder/send-to-calculator';
 import type { HeatInputBasis } from '@/lib/welding/heat-input';
 
 import { AnswerReadout } from './answer-readout';
 
-/** Asks for the basis, with none preselected, and shows the answer under it before sending. */
-export function BasisForm({ onSend }: { onSend(settings: FinderSettings): void }): ReactElement {
+interface BasisFormProps {
+  onSend(settings: FinderSettings): void;
+}
+
+interface BasisFieldsProps extends BasisFormProps {
+  basis: HeatInputBasis | undefined;
+  onChangeBasis(basis: HeatInputBasis): void;
+}
+
+function BasisFields({ basis, onChangeBasis, onSend }: BasisFieldsProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const storedDraft = useStore(useAppStores().finderDraft);
-  const [basis, setBasis] = useState<HeatInputBasis>();
-  const draft = { ...storedDraft, heatInputBasis: basis ?? storedDraft.heatInputBasis };
-  const evaluation = useFinderEvaluation(draft);
-  const solution = getSolution(evaluation);
+  const { draft, evaluation, solution } = useFinderResult();
   const settings = basis && getFinderSettings(draft, evaluation);
 
   return (
     <>
       {basis && (
         <ResultPanel>
-          <AnswerReadout draft={draft} evaluation={evaluation} isCompact testID="sent-value" />
+          <AnswerReadout isCompact testID="sent-value" />
           <InlineMessage
             tone="error"
             message={solution && formatOutOfRange(solution, t, formatter)}
@@ -40,7 +41,7 @@ export function BasisForm({ onSend }: { onSend(settings: FinderSettings): void }
         </ResultPanel>
       )}
       <Card>
-        <BasisControl basis={basis} onChange={setBasis} />
+        <BasisControl basis={basis} onChange={onChangeBasis} />
       </Card>
       <Button
         label={t('finder.send')}
@@ -49,5 +50,15 @@ export function BasisForm({ onSend }: { onSend(settings: FinderSettings): void }
         onPress={() => settings && onSend(settings)}
       />
     </>
+  );
+}
+
+/** Asks for the basis, with none preselected, and shows the answer under it before sending. */
+export function BasisForm({ onSend }: BasisFormProps): ReactElement {
+  const [basis, setBasis] = useState<HeatInputBasis>();
+  return (
+    <FinderResultProvider basis={basis}>
+      <BasisFields basis={basis} onChangeBasis={setBasis} onSend={onSend} />
+    </FinderResultProvider>
   );
 }

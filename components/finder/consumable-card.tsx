@@ -7,10 +7,9 @@ import { InlineMessage } from '@/components/ui/inline-message';
 import { RowContent } from '@/components/ui/list-row';
 import { Select } from '@/components/ui/select';
 import { useAppStores } from '@/hooks/use-app-stores';
+import { useFinderResult } from '@/hooks/use-finder';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { FinderDraft } from '@/lib/finder/draft';
 import { setDiameter } from '@/lib/finder/draft-updates';
-import type { ArcValues } from '@/lib/finder/evaluate-draft';
 import { getConsumableBand, getCurrentA } from '@/lib/finder/guidance';
 import { formatConsumableSize } from '@/lib/finder/guidance-text';
 import { SPACING } from '@/lib/theme/metrics';
@@ -54,21 +53,17 @@ function SizeSelect({ consumable, size }: SizeSelectProps): ReactElement {
   );
 }
 
-interface ConsumableCardProps {
-  draft: FinderDraft;
-  values: ArcValues | undefined;
-}
-
 /** The optional wire or electrode size with its usual current, if the process has such data. */
-export function ConsumableCard({ draft, values }: ConsumableCardProps): ReactElement | null {
+export function ConsumableCard(): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { draft, solution } = useFinderResult();
   const consumable = CONSUMABLES[draft.process];
   if (!consumable) return null;
 
   const size = findConsumableSize(draft.process, draft.diametersMm[draft.process]);
-  const band = getConsumableBand(draft, values) ?? 'within';
-  const currentA = getCurrentA(draft, values);
+  const band = getConsumableBand(draft, solution?.values) ?? 'within';
+  const currentA = getCurrentA(draft, solution?.values);
   const message =
     size &&
     t(`finder.consumable.${band}`, {

@@ -8,11 +8,10 @@ import { NumberField } from '@/components/ui/number-field';
 import { Section } from '@/components/ui/section';
 import { TextButton } from '@/components/ui/text-button';
 import { useAppStores } from '@/hooks/use-app-stores';
-import { useFinderDraft } from '@/hooks/use-finder';
+import { useFinderDraft, useFinderResult } from '@/hooks/use-finder';
 import { useFormatter } from '@/hooks/use-formatter';
-import { KNOWN_PARAMETERS, type FinderDraft } from '@/lib/finder/draft';
+import { KNOWN_PARAMETERS } from '@/lib/finder/draft';
 import { setEntry } from '@/lib/finder/draft-updates';
-import type { FinderSolution } from '@/lib/finder/evaluate-draft';
 import { getStartingVoltageV } from '@/lib/finder/guidance';
 import { formatOutOfRange, formatUnusualValues } from '@/lib/finder/guidance-text';
 import { PARAMETER_QUANTITIES, type ArcParameter } from '@/lib/welding/parameters';
@@ -50,16 +49,22 @@ function StartingVoltageButton(): ReactElement | null {
   );
 }
 
-interface KnownValuesProps {
-  draft: FinderDraft;
-  solution: FinderSolution | undefined;
-}
-
-export function KnownValues({ draft, solution }: KnownValuesProps): ReactElement {
+function ValueMessages(): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const [firstParameter, secondParameter] = KNOWN_PARAMETERS[draft.unknown];
-  const outOfRangeMessage = solution && formatOutOfRange(solution, t, formatter);
+  const { draft, solution } = useFinderResult();
+  return (
+    <>
+      <InlineMessage tone="error" message={solution && formatOutOfRange(solution, t, formatter)} />
+      <InlineMessage tone="hint" message={formatUnusualValues(draft, solution, t, formatter)} />
+    </>
+  );
+}
+
+export function KnownValues(): ReactElement {
+  const { t } = useTranslation();
+  const unknown = useFinderDraft((draft) => draft.unknown);
+  const [firstParameter, secondParameter] = KNOWN_PARAMETERS[unknown];
 
   return (
     <Section title={t('finder.knownValues')}>
@@ -69,8 +74,7 @@ export function KnownValues({ draft, solution }: KnownValuesProps): ReactElement
           <KnownField key={secondParameter} parameter={secondParameter} />
         </FieldPair>
         <StartingVoltageButton />
-        <InlineMessage tone="error" message={outOfRangeMessage} />
-        <InlineMessage tone="hint" message={formatUnusualValues(draft, solution, t, formatter)} />
+        <ValueMessages />
       </Card>
     </Section>
   );

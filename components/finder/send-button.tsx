@@ -7,24 +7,30 @@ import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useRecordBasisChoice } from '@/hooks/use-basis-preference';
+import { useFinderResult } from '@/hooks/use-finder';
 import { usePreference } from '@/hooks/use-preferences';
-import { applyFinderSettings, type FinderSettings } from '@/lib/finder/send-to-calculator';
+import {
+  applyFinderSettings,
+  getFinderSettings,
+  type FinderSettings,
+} from '@/lib/finder/send-to-calculator';
 import { hasTarget } from '@/lib/welding/target';
 
 import { BasisForm } from './basis-form';
 
-/** `settings` is `undefined` while there is no answer. */
-export function SendButton({ settings }: { settings: FinderSettings | undefined }): ReactElement {
+export function SendButton(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { calculatorDraft, finderDraft } = useAppStores();
   const recordBasisChoice = useRecordBasisChoice();
   const hasChosenBasis = usePreference('hasChosenBasis');
   const [sheetStatus, setSheetStatus] = useState<'open' | 'cancelled' | 'sent'>('cancelled');
+  const { draft, evaluation } = useFinderResult();
+  const settings = getFinderSettings(draft, evaluation);
 
   function storeSettings(sentSettings: FinderSettings): void {
     finderDraft.persist();
-    calculatorDraft.commit((draft) => applyFinderSettings(draft, sentSettings));
+    calculatorDraft.commit((current) => applyFinderSettings(current, sentSettings));
   }
 
   function sendOrAskForBasis(): void {

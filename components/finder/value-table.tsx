@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { InlineMessage } from '@/components/ui/inline-message';
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { useColors } from '@/hooks/use-colors';
+import { useFinderResult } from '@/hooks/use-finder';
 import { useFormatter } from '@/hooks/use-formatter';
 import type { FinderSolution } from '@/lib/finder/evaluate-draft';
 import { getInwardRounding } from '@/lib/finder/finder-target';
@@ -80,8 +83,7 @@ function Row({ index, heatInput, value, quantity, isSelected }: RowProps): React
   );
 }
 
-/** The value of the unknown at five heat inputs. The selected row is the answer. */
-export function ValueTable({ solution }: { solution: FinderSolution }): ReactElement {
+function Rows({ solution }: { solution: FinderSolution }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   return (
@@ -103,6 +105,23 @@ export function ValueTable({ solution }: { solution: FinderSolution }): ReactEle
         ))}
       </View>
     </Card>
+  );
+}
+
+/** The value of the unknown at five heat inputs. The selected row is the answer. */
+export function ValueTable(): ReactElement {
+  const { t } = useTranslation();
+  const { draft, solution } = useFinderResult();
+  return (
+    <Section title={t(`finder.table.${draft.targetMode}`)}>
+      {solution ? (
+        <Rows solution={solution} />
+      ) : (
+        <Card content="text">
+          <InlineMessage tone="hint" message={t('finder.table.empty')} />
+        </Card>
+      )}
+    </Section>
   );
 }
 

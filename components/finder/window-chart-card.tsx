@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
+import { useFinderResult } from '@/hooks/use-finder';
 import { useFormatter } from '@/hooks/use-formatter';
-import type { ArcValues, FinderSolution } from '@/lib/finder/evaluate-draft';
 import { createWindowChart, getChartParameter } from '@/lib/finder/window-chart';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/metrics';
 import { PARAMETER_QUANTITIES, type ArcParameter } from '@/lib/welding/parameters';
@@ -41,16 +41,14 @@ function Legend(): ReactElement {
   );
 }
 
-interface WindowChartCardProps {
-  solution: FinderSolution;
-  values: ArcValues;
-}
-
-export function WindowChartCard({ solution, values }: WindowChartCardProps): ReactElement {
+export function WindowChartCard(): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * PLOT_INSET;
-  const { unknown } = solution;
+  const { solution } = useFinderResult();
+  if (!solution?.values) return null;
+
+  const { unknown, values } = solution;
   const xParameter = getChartParameter(unknown);
   const chart = createWindowChart(solution, values, {
     width,

@@ -3,8 +3,7 @@ export async function runTour(context) {
   const scrollToLastRow = () => page.getByRole('radio').last().scrollIntoViewIfNeeded();
   const scrollToChart = () =>
     page
-      .getByRole('img')
-      .last()
+      .locator('[role="img"]:has(svg)')
       .evaluate((chart) => chart.scrollIntoView({ block: 'nearest' }));
 
   await openTab(t('tabs.finder'));
