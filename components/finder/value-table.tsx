@@ -69,16 +69,16 @@ function Row({ index, heatInput, value, quantity, isSelected }: RowProps): React
         name={isSelected ? 'radio-button-on' : 'radio-button-off'}
         color={isSelected ? 'accentText' : 'inputBorder'}
       />
-      <View style={styles.cells}>
+      <View style={styles.heatInput}>
         <Cell text={heatInput} quantity="heatInput" />
-        {value ? (
-          <Cell text={value} quantity={quantity} />
-        ) : (
-          <Text variant="caption" color="textMuted">
-            {valueText}
-          </Text>
-        )}
       </View>
+      {value ? (
+        <Cell text={value} quantity={quantity} />
+      ) : (
+        <Text variant="caption" color="textMuted">
+          {valueText}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -128,19 +128,15 @@ export function ValueTable(): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 10,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 10,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
     paddingVertical: SPACING.xs,
   },
-  cells: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
+  heatInput: { flexGrow: 1 },
   cell: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
 });

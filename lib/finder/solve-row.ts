@@ -10,7 +10,7 @@ import { solveParameter, type HeatInputEquation } from '@/lib/welding/solver';
 import type { DisplayedSpan } from './displayed-span';
 import type { TargetRow } from './finder-target';
 
-export interface SolvedValue {
+interface SolvedValue {
   displayed: DisplayedNumber;
   /** The value to carry over or send. A field shows it as `displayed`. */
   siValue: number;
