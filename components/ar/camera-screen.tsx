@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 
 import { createArSession } from '@/hooks/ar-session';
 import { ColorSchemeContext } from '@/hooks/use-colors';
+import { useIsShortScreen } from '@/hooks/use-layout';
 import { useServices } from '@/hooks/use-services';
 import { INTERRUPTED_ERROR_CODE } from '@/lib/ar/contract';
 import { playLimitHaptic } from '@/lib/haptics';
@@ -16,6 +17,7 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/metrics';
 import { LengthPanel } from './length-panel';
 import { TapArea } from './tap-area';
 import { TopBar } from './top-bar';
+import { UndoButton } from './undo-button';
 
 interface CameraScreenProps {
   onSubmit(lengthMm: number): void;
@@ -25,6 +27,7 @@ interface CameraScreenProps {
 export function CameraScreen({ onSubmit, onFailure }: CameraScreenProps): ReactElement {
   const { View: CameraView } = useServices().arCamera;
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   const [session] = useState(createArSession);
   const isTorchOn = useStore(session, (state) => state.isTorchOn);
   // Locking the screen would interrupt the session and discard the points.
@@ -57,6 +60,11 @@ export function CameraScreen({ onSubmit, onFailure }: CameraScreenProps): ReactE
           ]}
         >
           <TopBar session={session} />
+          {isShortScreen && (
+            <View style={styles.undo}>
+              <UndoButton session={session} isIconOnly />
+            </View>
+          )}
           <ScrollView style={styles.panel} alwaysBounceVertical={false}>
             <LengthPanel
               session={session}
@@ -80,6 +88,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     pointerEvents: 'box-none',
   },
+  // On a short screen "Undo" sits above the panel, which has no room for a second row of buttons.
+  undo: { alignSelf: 'flex-start', marginTop: 'auto', marginBottom: SPACING.sm },
   // With large text the panel scrolls, because it must not cover the reticle.
   panel: { flexGrow: 0, maxHeight: '47%', borderRadius: RADIUS.card },
 });

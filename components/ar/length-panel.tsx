@@ -26,6 +26,8 @@ import {
 import { SPACING } from '@/lib/theme/metrics';
 import { convertFromSi } from '@/lib/units/units';
 
+import { UndoButton } from './undo-button';
+
 const STATUS_CHIPS: Record<SurfaceStatus, { tone: Tone; icon: IconName }> = {
   searching: { tone: 'neutral', icon: 'scan' },
   found: { tone: 'within', icon: 'checkmark-circle' },
@@ -79,14 +81,7 @@ export function LengthPanel({ session, onAddPoint, onSubmit }: LengthPanelProps)
       </Text>
       <View style={styles.actions}>
         <ButtonRow>
-          <Button
-            label={t('common.undo')}
-            icon={isCompact ? undefined : 'arrow-undo'}
-            variant="secondary"
-            grow={1}
-            isDisabled={pointCount === 0}
-            onPress={session.removeLastPoint}
-          />
+          {!isCompact && <UndoButton session={session} />}
           <Button
             label={t('ar.addPoint')}
             icon={isCompact ? undefined : 'add'}

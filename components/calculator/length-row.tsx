@@ -6,6 +6,7 @@ import { InlineMessage } from '@/components/ui/inline-message';
 import { TextButton } from '@/components/ui/text-button';
 import { useArSupport } from '@/hooks/use-ar-support';
 import { useCalculatorStore } from '@/hooks/use-calculator-draft';
+import { useIsLargeText } from '@/hooks/use-layout';
 import { useServices } from '@/hooks/use-services';
 import { setLength } from '@/lib/calculator/draft-updates';
 import { SPACING } from '@/lib/theme/metrics';
@@ -17,6 +18,7 @@ export function LengthRow(): ReactElement {
   const { t } = useTranslation();
   const { arMeter } = useServices();
   const store = useCalculatorStore();
+  const isLargeText = useIsLargeText();
   const support = useArSupport();
 
   async function measureLength(): Promise<void> {
@@ -31,14 +33,16 @@ export function LengthRow(): ReactElement {
     <ParameterRow
       parameter="lengthMm"
       accessory={
-        <View style={styles.actions}>
+        <View style={[styles.actions, isLargeText && styles.wrapped]}>
           {support === 'supported' && (
-            <TextButton
-              label={t('ar.title')}
-              icon="scan-outline"
-              variant="label"
-              onPress={() => void measureLength()}
-            />
+            <View style={styles.arButton}>
+              <TextButton
+                label={t('ar.title')}
+                icon="scan-outline"
+                variant="label"
+                onPress={() => void measureLength()}
+              />
+            </View>
           )}
           <PipeLengthButton />
         </View>
@@ -54,5 +58,7 @@ export function LengthRow(): ReactElement {
 
 const styles = StyleSheet.create({
   // The Ø button's empty side takes the gap before the field, so that the row fits on one line.
-  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginRight: -SPACING.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginRight: -SPACING.sm },
+  wrapped: { flexWrap: 'wrap' },
+  arButton: { flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ export const AR_SCENARIO_LABELS = {
   arNotice: 'ARCore notice',
   arInstallRequired: 'Install required',
   arInstallFailure: 'Install fails',
-  arPermissionPending: 'Permission pending',
+  arPermissionPending: 'Prompt open',
   arInitializing: 'Initializing',
   arNoSurface: 'No surface',
   arInsufficientLight: 'Too dark',

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { addPoints, renderArScreen } from '../support/ar-actions';
 import { getHeatInput } from '../support/calculator-queries';
+import { createTestStorage } from '../support/create-test-storage';
 import { getField, pressButton, replaceText } from '../support/user-actions';
 
 test('check 6: measuring between two points and tapping "Use" fills the length', async () => {
@@ -11,6 +12,22 @@ test('check 6: measuring between two points and tapping "Use" fills the length',
   await pressButton(app.user, 'Use');
 
   expect(getField('Length')).toHaveDisplayValue('300');
+});
+
+test('check 6: a pass saved from the measured length has lengthSource ar', async () => {
+  const app = await renderArScreen();
+  await addPoints(app);
+  await pressButton(app.user, 'Use');
+
+  await pressButton(app.user, 'Save to report');
+  await pressButton(app.user, 'New report');
+  await replaceText(app.user, 'Title', 'Crane boom');
+  await pressButton(app.user, 'Create and save');
+
+  const { repository } = createTestStorage(app.services).start();
+  await repository.loadList();
+  const { report } = await repository.readReport(repository.getListState().entries[0].id);
+  expect(report.passes).toMatchObject([{ readings: { lengthMm: 300, lengthSource: 'ar' } }]);
 });
 
 test('check 7: a denied camera permission shows its message', async () => {

@@ -83,7 +83,7 @@ async function captureMeasurement({ t, page, capture, pressButton, findControl, 
 }
 
 export async function runTour(context) {
-  const { t, capture, pressRadio, fillField, setScenario } = context;
+  const { t, page, capture, pressRadio, fillField, setScenario } = context;
   await pressRadio(t('calculator.modes.lengthTime'));
   await fillField(t('quantities.current'), '200');
   await fillField(t('quantities.voltage'), '25');
@@ -94,12 +94,13 @@ export async function runTour(context) {
   await capture('estimate');
 
   for (const [name, flag] of [
-    ['support-unknown', 'arAvailabilityUnknown'],
+    ['unknown', 'arAvailabilityUnknown'],
     ['unsupported', 'arUnsupported'],
   ]) {
     await pressRadio(t('calculator.modes.speed'));
     await setScenario({ [flag]: true });
     await pressRadio(t('calculator.modes.lengthTime'));
-    await capture(name);
+    await page.getByText(t(`ar.availability.${name}`)).scrollIntoViewIfNeeded();
+    await capture(`availability-${name}`);
   }
 }

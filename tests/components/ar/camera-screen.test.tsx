@@ -11,6 +11,7 @@ import {
   waitForFrames,
 } from '../../support/ar-actions';
 import { BLANK_RESULT, getButton } from '../../support/calculator-queries';
+import { setWindow } from '../../support/simulate-phone';
 import { pressButton } from '../../support/user-actions';
 
 /** Forms a right angle with the ends of the weld, 180 mm from one and 240 mm from the other. */
@@ -44,7 +45,8 @@ test('follows further points', async () => {
   expect(getArLength()).toHaveTextContent('420');
 });
 
-test('undoes the last point', async () => {
+test.each([844, 568])('undoes the last point on a screen %i px high', async (height) => {
+  setWindow({ height });
   const { user } = await renderMeasuredWeld([WELD_START, CORNER, WELD_END]);
 
   await pressButton(user, 'Undo');
@@ -61,7 +63,7 @@ test('advises a tape for a short weld', async () => {
 test('disables "Add point" while searching for a surface', async () => {
   await renderArScreen({ scenario: { arNoSurface: true } });
 
-  expect(screen.getByText('Finding a surface')).toBeOnTheScreen();
+  expect(screen.getByText('Searching')).toBeOnTheScreen();
   expect(getButton('Add point')).toBeDisabled();
 });
 

@@ -3,12 +3,19 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
 import { UNIT_SETS } from '@/lib/units/units';
 
-import { addPoints, getArLength, renderArScreen, renderLengthMode } from '../../support/ar-actions';
+import {
+  addPoints,
+  getArLength,
+  openArScreen,
+  renderArScreen,
+  renderLengthMode,
+} from '../../support/ar-actions';
 import { getBand, getButton, getHeatInput } from '../../support/calculator-queries';
 import { renderApp } from '../../support/render-app';
 import { setAppState } from '../../support/simulate-phone';
 import {
   getField,
+  openTab,
   pressButton,
   pressRadio,
   replaceText,
@@ -38,7 +45,7 @@ describe('availability', () => {
 
   test.each([
     ['arUnsupported', 'This phone cannot measure with AR.'],
-    ['arAvailabilityUnknown', 'To measure with AR, connect to the internet once.'],
+    ['arAvailabilityUnknown', 'Go online once to measure with AR.'],
   ])('%s replaces the button with a hint', async (flag, expectedHint) => {
     await renderLengthMode({ scenario: { [flag]: true } });
 
@@ -106,6 +113,36 @@ describe('a measured length', () => {
     await pressButton(app.user, 'Use');
 
     expect(getField('Length')).toHaveDisplayValue('11.8');
+  });
+});
+
+describe('in the pass editor', () => {
+  async function measureInPassEditor() {
+    const app = await renderLengthMode();
+    await openTab(app.user, 'Reports');
+    await pressButton(app.user, 'New report');
+    await pressButton(app.user, 'Add pass');
+    await pressRadio(app.user, 'Length + time');
+    await openArScreen(app.user);
+    await addPoints(app);
+    await pressButton(app.user, 'Use');
+    return app;
+  }
+
+  test('"Use" fills the length of the pass', async () => {
+    await measureInPassEditor();
+
+    expect(getButton('Save pass')).toBeOnTheScreen();
+    expect(getField('Length')).toHaveDisplayValue('300');
+  });
+
+  test('"Use" leaves the length of the Calculator unchanged', async () => {
+    const { services } = await measureInPassEditor();
+
+    expect(JSON.parse(services.values.get('calculatorDraft')).data).toMatchObject({
+      entries: { lengthMm: 100 },
+      lengthSource: 'manual',
+    });
   });
 });
 
