@@ -16,7 +16,7 @@ import type { Scenario } from './scenario';
 const DOCUMENT_URI = 'file:///documents/';
 
 /** The state of a simulated phone. Passing it to `createFakeServices` again restarts the app. */
-export interface FakeDevice {
+interface FakeDevice {
   values: Map<string, string>;
   files: Map<string, FileContent>;
   /** The content of the directory that the directory picker returns. */
