@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -15,6 +15,10 @@ const TABS = [
   { routeName: 'reports', key: 'reports', icon: 'document-text' },
   { routeName: 'settings', key: 'settings', icon: 'settings' },
 ] as const;
+
+// VoiceOver has no tab role; it announces a button inside a tab bar as a tab.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -32,14 +36,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         },
       ]}
     >
-      <View role="tablist" style={styles.tabs}>
+      <View accessibilityRole={BAR_ROLE} style={styles.tabs}>
         {TABS.map(({ routeName, key, icon }) => {
           const isSelected = routeName === selectedRouteName;
           const color = isSelected ? 'accentText' : 'textMuted';
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               label={t(`tabs.${key}`)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(routeName)}

@@ -10,7 +10,7 @@ import {
   type TransferNotice,
 } from './transfer-notice';
 
-function listCounts(summary: RestoreSummary, copiedCount: number, t: TFunction): TransferCount[] {
+function listCounts(summary: RestoreSummary, t: TFunction): TransferCount[] {
   const problemCounts = [
     {
       label: t('transfer.unreadable'),
@@ -34,27 +34,26 @@ function listCounts(summary: RestoreSummary, copiedCount: number, t: TFunction):
     },
   ];
   return omitZeroCounts([
-    { label: t('restore.counts.restored'), count: summary.restoredCount - copiedCount },
-    { label: t('restore.counts.copied'), hint: t('restore.hints.copied'), count: copiedCount },
+    { label: t('restore.counts.restored'), count: summary.restoredCount },
+    {
+      label: t('restore.counts.copied'),
+      hint: t('restore.hints.copied'),
+      count: summary.copiedCount,
+    },
     { label: t('restore.counts.alreadyPresent'), count: summary.alreadyPresentCount },
     ...problemCounts.map((count) => ({ ...count, isProblem: true })),
   ]);
 }
 
-/** `copiedCount` is the part of the summary's `restoredCount` that was added as copies. */
-export function describeRestore(
-  outcome: RestoreResult | IoFailure,
-  copiedCount: number,
-  t: TFunction,
-): TransferNotice {
+export function describeRestore(outcome: RestoreResult | IoFailure, t: TFunction): TransferNotice {
   const summary = 'summary' in outcome ? outcome.summary : undefined;
-  const counts = summary ? listCounts(summary, copiedCount, t) : [];
+  const counts = summary ? listCounts(summary, t) : [];
   const warning = summary?.isBackupComplete === false ? t('restore.incompleteBackup') : undefined;
 
   switch (outcome.status) {
     case 'completed': {
       const hasProblems = warning !== undefined || counts.some(({ isProblem }) => isProblem);
-      const hasAddedReports = outcome.summary.restoredCount > 0;
+      const hasAddedReports = outcome.summary.restoredCount + outcome.summary.copiedCount > 0;
       return {
         tone: hasProblems ? 'warning' : 'success',
         title: t(hasProblems ? 'restore.completedWithProblems' : 'restore.completed'),

@@ -63,3 +63,17 @@ test('the draft survives a reload', async () => {
 
   expect(await preview.page.getByTestId('heat-input-value').textContent()).toBe('0.80');
 });
+
+test('the scroll position survives a visit to another tab', async () => {
+  await actions.pressRadio('Length + time');
+  const stepper = actions.findControl('button', 'Increase time');
+  const unscrolledBox = await stepper.boundingBox();
+  await stepper.scrollIntoViewIfNeeded();
+  const scrolledBox = await stepper.boundingBox();
+
+  await actions.openTab('Settings');
+  await actions.openTab('Calculator');
+
+  expect(scrolledBox.y).toBeLessThan(unscrolledBox.y);
+  expect(await stepper.boundingBox()).toEqual(scrolledBox);
+});

@@ -22,7 +22,7 @@ async function captureTour(tourName, colorScheme) {
     viewport: { width, height },
     deviceScaleFactor: Number(options.scale),
     colorScheme,
-    query: { statusBar: 1 },
+    query: { statusBar: 1, frame: 0 },
     onState: (stateName, page) =>
       page.screenshot({ path: path.join(directory, `${stateName}.png`) }),
   });

@@ -13,8 +13,12 @@ export async function pressRadio(user, name) {
   await flushPendingWork();
 }
 
+export function getTab(name) {
+  return screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
+}
+
 export async function openTab(user, name) {
-  await user.press(screen.getByRole('tab', { name }));
+  await user.press(getTab(name));
   await flushPendingWork();
 }
 

@@ -28,7 +28,7 @@ export interface RestoreDependencies {
 }
 
 interface ReportRestoreResult {
-  outcome: 'restored' | 'alreadyPresent' | 'reportLimit';
+  outcome: 'restored' | 'copied' | 'alreadyPresent' | 'reportLimit';
   missingPhotoCount: number;
 }
 
@@ -85,7 +85,7 @@ export function createReportRestorer(
       const { status } = await repository.insertReport(report);
       if (status !== 'saved') return { outcome: 'reportLimit', missingPhotoCount };
       registerCopy(report);
-      return { outcome: 'restored', missingPhotoCount };
+      return { outcome: report.id === source.id ? 'restored' : 'copied', missingPhotoCount };
     } finally {
       // If the report was not saved, this removes the photos that were copied for it.
       const photoIds = report.photos.map((photo) => photo.id);

@@ -12,8 +12,9 @@ import {
 
 /** Each report of the backup is in one count; `missingPhotoCount` counts photos. */
 export interface RestoreSummary {
-  /** Includes the copies of reports that differ from the stored ones. */
   restoredCount: number;
+  /** Reports that were added under a new id, because the stored ones differ. */
+  copiedCount: number;
   alreadyPresentCount: number;
   /** Snapshots that are damaged, or that the manifest names and the directory lacks. */
   unreadableCount: number;
@@ -48,6 +49,7 @@ async function restoreBackup(
   const namedIds = new Set(snapshotFiles.map(({ namedId }) => namedId));
   const summary: RestoreSummary = {
     restoredCount: 0,
+    copiedCount: 0,
     alreadyPresentCount: 0,
     unreadableCount: manifest?.reportIds.filter((id) => !namedIds.has(id)).length ?? 0,
     oversizedCount: 0,

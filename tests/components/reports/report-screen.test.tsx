@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
-
 import { getPhotoPath } from '@/lib/reports/photo-path';
 import { getSnapshotPath } from '@/lib/reports/snapshot-path';
 import { getButton } from '@/tests/support/calculator-queries';

@@ -6,7 +6,7 @@ const { t } = createI18n('en');
 test('reaching the report limit names the limit, and counts what was restored before', () => {
   const summary = { restoredCount: 3, alreadyPresentCount: 0, isBackupComplete: true };
 
-  const notice = describeRestore({ status: 'failed', cause: 'reportLimit', summary }, 0, t);
+  const notice = describeRestore({ status: 'failed', cause: 'reportLimit', summary }, t);
 
   expect(notice.message).toContain('maximum of 10000 reports');
   expect(notice.counts).toEqual([{ label: 'Restored', count: 3 }]);
