@@ -85,7 +85,7 @@ export function PassSection({ session }: { session: ReportSession }): ReactEleme
       title={t('passEditor.heading')}
       accessory={
         <TextButton
-          label={t('passEditor.add')}
+          label={t('reportView.addPass')}
           icon="add"
           variant="label"
           onPress={() => openNewPass(reportId, passes, 'editorDraft')}

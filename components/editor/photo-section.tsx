@@ -37,7 +37,7 @@ export function PhotoSection({ session, photoImport }: PhotoSectionProps): React
 
   return (
     <Section
-      title={t('photos.heading')}
+      title={t('pdf.photos')}
       accessory={
         <Text variant="label" color="textMuted">
           {t('photos.count', { number: photos.length, total: MAX_PHOTO_COUNT })}

@@ -28,7 +28,7 @@ export function ReportEditor({ session }: { session: ReportSession }): ReactElem
     <>
       <Screen
         kind="stack"
-        title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
+        title={t(isNew ? 'reports.new' : 'editor.editTitle')}
         footer={
           <Button
             label={t('editor.save')}

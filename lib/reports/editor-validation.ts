@@ -14,7 +14,7 @@ export function createReportFormSchema(
     z.string().trim().max(limit, t('pass.textTooLong', { limit }));
 
   return z.object({
-    title: createTextSchema(TEXT_LIMITS.title).min(1, t('editor.titleRequired')),
+    title: createTextSchema(TEXT_LIMITS.title).min(1, t('savePass.titleRequired')),
     weldDate: z.string().refine((date) => date <= getLocalToday(), t('editor.futureDate')),
     initials: createTextSchema(TEXT_LIMITS.initials),
     reference: createTextSchema(TEXT_LIMITS.reference),

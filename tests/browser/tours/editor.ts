@@ -19,7 +19,7 @@ export async function runTour(context) {
   await capture('date-sheet');
   await pressButton(t('common.done'));
 
-  await pressButton(t('passEditor.add'));
+  await pressButton(t('reportView.addPass'));
   await capture('new-pass');
   await context.pressRadio(t('layers.root'));
   await fillField(t('pass.temperatureField'), '900');
@@ -27,7 +27,7 @@ export async function runTour(context) {
   await capture('invalid-pass-details');
   await fillField(t('pass.temperatureField'), '120');
   await pressButton(t('passEditor.save'));
-  await pressButton(t('passEditor.add'));
+  await pressButton(t('reportView.addPass'));
   await context.pressRadio(t('layers.fill'));
   await pressButton(t('passEditor.save'));
 
