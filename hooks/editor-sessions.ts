@@ -11,7 +11,7 @@ import { hasDraftChanges, type EditorDraft } from '@/lib/reports/editor-draft';
 import { createStoredValue, type StoredValue } from '@/lib/storage/stored-value';
 
 import type { AppStores } from './app-stores';
-import { createDraftSession, type DraftSession } from './draft-session';
+import { createDraftSession, hasUnsavedChanges, type DraftSession } from './draft-session';
 
 export interface ReportSession extends DraftSession<EditorDraft> {
   /** The stored report as a draft, or the empty draft of a new one. */
@@ -35,7 +35,7 @@ interface EditorState {
 export interface EditorSessions {
   state: StoreApi<EditorState>;
   storedPassEdit: StoredValue<StoredPassEdit>;
-  /** Neither function replaces an open session, so a double tap or a link loses no draft. */
+  /** Neither function replaces a session with unsaved changes whose screen was unmounted. */
   startReport(original: EditorDraft, restoredDraft?: EditorDraft): void;
   startPass(edit: PassEdit, restoredDraft?: CalculatorDraft): void;
 }
@@ -49,7 +49,8 @@ export function createEditorSessions({ persistence, reportRepository }: AppStore
     state,
     storedPassEdit,
     startReport(original, restoredDraft) {
-      if (state.getState().report) return;
+      if (hasUnsavedChanges(state.getState().report)) return;
+      state.getState().report?.close();
       const session = createDraftSession({
         draft: restoredDraft ?? original,
         hasChanges: (draft) => hasDraftChanges(draft, original),
@@ -61,7 +62,8 @@ export function createEditorSessions({ persistence, reportRepository }: AppStore
       state.setState({ report: { ...session, original, isRestored: restoredDraft !== undefined } });
     },
     startPass(edit, restoredDraft) {
-      if (state.getState().pass) return;
+      if (hasUnsavedChanges(state.getState().pass)) return;
+      state.getState().pass?.close();
       const session = createDraftSession({
         draft: restoredDraft ?? edit.initialDraft,
         hasChanges: (draft) => hasPassChanges(draft, edit),

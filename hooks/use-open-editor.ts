@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 
 import { getLocalToday } from '@/lib/i18n/local-date';
 import {
@@ -24,12 +24,15 @@ interface EditorOpeners {
 /** At the report or pass limit, a function shows a message instead of opening the editor. */
 export function useOpenEditor(): EditorOpeners {
   const router = useRouter();
+  const navigation = useNavigation();
   const sessions = useEditorSessions();
   const { reportRepository } = useAppStores();
   const { openNewPass } = useOpenPassEditor();
   const showSaveFailure = useShowSaveFailure();
 
   function openDraft(draft: EditorDraft): void {
+    // The second tap of a double tap would close the session of the first.
+    if (!navigation.isFocused()) return;
     sessions.startReport(draft);
     router.navigate('/report/edit');
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 
 import { createDraftFromPass } from '@/lib/calculator/pass-conversion';
 import { createNewPassDraft, type PassEdit } from '@/lib/calculator/pass-edit';
@@ -18,11 +18,14 @@ interface PassEditorOpeners {
 
 export function useOpenPassEditor(): PassEditorOpeners {
   const router = useRouter();
+  const navigation = useNavigation();
   const sessions = useEditorSessions();
   const { calculatorDraft } = useAppStores();
   const showSaveFailure = useShowSaveFailure();
 
   function openEdit(edit: PassEdit): void {
+    // The second tap of a double tap would close the session of the first.
+    if (!navigation.isFocused()) return;
     // After a kill, the pass can only be restored together with the draft that it belongs to.
     if (edit.destination === 'editorDraft') void sessions.state.getState().report?.flush();
     sessions.startPass(edit);

@@ -63,8 +63,5 @@ export function useReportForm(session: ReportSession): ReportForm {
     router.dismissTo('/reports');
   }
 
-  const submitForm = handleSubmit(commitDraft, () =>
-    showToast({ tone: 'error', message: t('editor.invalid') }),
-  );
-  return { control, isSaving, submit: () => void submitForm() };
+  return { control, isSaving, submit: () => void handleSubmit(commitDraft)() };
 }

@@ -52,7 +52,7 @@ export function useSaveEditedPass(session: PassSession): EditedPassSaver {
   function savePass(calculation: Calculation): void {
     const draft = store.getState();
     const details = parsePassDetails(draft.details);
-    if (!details) return showToast({ tone: 'error', message: t('editor.invalid') });
+    if (!details) return showToast({ tone: 'error', message: t('savePass.invalidDetails') });
 
     setIsSaving(true);
     // An untouched pass keeps its stored results, and is not calculated again.

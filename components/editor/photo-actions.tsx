@@ -11,6 +11,7 @@ import { TEXT_LIMITS, type Photo } from '@/lib/reports/schemas';
 
 interface PhotoActionsProps {
   photo: Photo;
+  number: number;
   /** Called for every keystroke, so that closing the sheet loses nothing. */
   onCaptionChange(text: string): void;
   /** Called after the user confirmed. */
@@ -20,6 +21,7 @@ interface PhotoActionsProps {
 /** The editor's controls inside the `PhotoViewer`. */
 export function PhotoActions({
   photo,
+  number,
   onCaptionChange,
   onDelete,
 }: PhotoActionsProps): ReactElement {
@@ -45,7 +47,7 @@ export function PhotoActions({
           onPress={() => setOpenOverlay('caption')}
         />
       </ButtonRow>
-      <Sheet title={t('photos.caption')} isOpen={openOverlay === 'caption'} onClose={closeOverlay}>
+      <Sheet title={t('pdf.photoNumber', { number })} isOpen={openOverlay === 'caption'} onClose={closeOverlay}>
         <TextField
           label={t('photos.caption')}
           value={photo.caption ?? ''}

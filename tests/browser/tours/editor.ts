@@ -34,6 +34,7 @@ export async function runTour(context) {
   await pressButton(t('passEditor.options', { number: 1 }));
   await capture('pass-options');
   await pressButton(t('common.remove'));
+  await findControl('button', t('common.cancel')).waitFor();
   await capture('remove-pass');
   await pressButton(t('common.cancel'));
 
@@ -75,7 +76,7 @@ export async function runTour(context) {
   await capture('restored-draft');
 
   await pressButton(t('editor.save'));
-  await pressButton('Crane boom, joint B4');
+  await findControl('button', 'Crane boom, joint B4').waitFor();
   await context.restart('/reports', { removePhotoFile: 1 });
   await pressButton('Crane boom, joint B4');
   await pressButton(t('common.edit'));

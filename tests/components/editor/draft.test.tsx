@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
@@ -81,6 +81,20 @@ test.each([
 
   expect(getField('Title')).toHaveDisplayValue('Boom');
   expect(screen.getByText('Your unsaved changes are back.')).toBeOnTheScreen();
+});
+
+test('after a double tap on "New report" the draft is still stored', async () => {
+  const { user, services } = await renderApp({ route: '/reports' });
+  const button = screen.getByRole('button', { name: 'New report' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushPendingWork();
+  await replaceText(user, 'Title', 'Boom');
+  await waitForAutosave();
+
+  await restartApp(services);
+
+  expect(getField('Title')).toHaveDisplayValue('Boom');
 });
 
 test('leaving a restored draft asks first', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { openEditor, openReportView, readStoredReport } from '../../support/editor-actions';
 import { buildPass } from '../../support/report-builders';
-import { pressButton, replaceText } from '../../support/user-actions';
+import { getField, pressButton, replaceText } from '../../support/user-actions';
 
 const buildPasses = (length) => Array.from({ length }, () => buildPass());
 
@@ -76,4 +76,13 @@ test.each([
   await user.press(screen.getByLabelText('Add pass'));
 
   expect(screen.getByText(/A report holds up to 200 passes/)).toBeOnTheScreen();
+});
+
+test('typing in a field does not render the passes again', async () => {
+  const { user } = await openEditor({ passes: buildPasses(2) });
+  const { props } = screen.getAllByTestId('pass-row')[0];
+
+  await user.type(getField('Title'), 'abc');
+
+  expect(screen.getAllByTestId('pass-row')[0].props === props).toBe(true);
 });

@@ -30,7 +30,7 @@ function blockEncoder({ jpegEncoder }) {
 async function typeCaption(user, text) {
   await pressButton(user, 'Photo 1 of 1');
   await pressButton(user, 'Caption');
-  await user.paste(screen.getByDisplayValue(''), text);
+  await user.paste(screen.getAllByLabelText('Caption').at(-1), text);
   await pressTopmostButton(user, 'Close');
   await pressButton(user, 'Close');
 }

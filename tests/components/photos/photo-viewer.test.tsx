@@ -15,8 +15,13 @@ async function openViewer() {
 }
 
 async function fireGesture(testId, event) {
-  const states = [State.BEGAN, State.ACTIVE, State.ACTIVE, State.END];
-  const events = states.map((state) => ({ state, ...event }));
+  const events = [
+    { state: State.BEGAN },
+    { state: State.ACTIVE },
+    { state: State.ACTIVE },
+    { state: State.ACTIVE, ...event },
+    { state: State.END, ...event },
+  ];
   await act(() => fireGestureHandler(getByGestureTestId(testId), events));
   await flushPendingWork();
 }
