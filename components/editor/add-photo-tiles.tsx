@@ -34,7 +34,7 @@ function ProgressTile({ number, total }: { number: number; total: number }): Rea
       >
         <ActivityIndicator aria-hidden color={colors.accentText} />
         <Text variant="label" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {text}
+          {t('photos.count', { number, total })}
         </Text>
       </View>
     </PhotoGridCell>

@@ -5,7 +5,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { FieldFrame } from '@/components/ui/field-frame';
-import { Icon } from '@/components/ui/icon';
 import { InlineMessage } from '@/components/ui/inline-message';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -70,7 +69,6 @@ export function DateField({ label, date, error, onChange, ref }: DateFieldProps)
         <FieldFrame label={label} isFocused={isOpen}>
           <View style={styles.value}>
             <Text variant="value">{dateText}</Text>
-            <Icon name="calendar-outline" size={18} color="textMuted" />
           </View>
         </FieldFrame>
       </Touchable>
@@ -88,10 +86,5 @@ export function DateField({ label, date, error, onChange, ref }: DateFieldProps)
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
-  value: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: 24,
-  },
+  value: { justifyContent: 'center', minHeight: 24 },
 });

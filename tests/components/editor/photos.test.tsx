@@ -40,7 +40,7 @@ test('an import shows its progress, and blocks saving until it ends', async () =
   const unblockEncoder = blockEncoder(services);
 
   await pressButton(user, 'Gallery');
-  expect(screen.getByText('Adding 1 of 3…')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Adding photo 1 of 3' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save report' })).toBeDisabled();
   await unblockEncoder();
 

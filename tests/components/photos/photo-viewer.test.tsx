@@ -14,11 +14,10 @@ async function openViewer() {
   return app;
 }
 
-async function fireGesture(testId, event) {
+async function fireGesture(testId, event, startEvent = {}) {
   const events = [
     { state: State.BEGAN },
-    { state: State.ACTIVE },
-    { state: State.ACTIVE },
+    { state: State.ACTIVE, ...startEvent },
     { state: State.ACTIVE, ...event },
     { state: State.END, ...event },
   ];
@@ -49,7 +48,7 @@ test.each([
 
 test('a drag on a zoomed photo does not change the photo', async () => {
   await openViewer();
-  await fireGesture('photo-pinch', { scale: 2 });
+  await fireGesture('photo-pinch', { scale: 2 }, { scale: 1 });
 
   await fireGesture('photo-pan', { translationX: -400, velocityX: 0 });
 
