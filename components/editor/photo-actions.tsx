@@ -47,7 +47,11 @@ export function PhotoActions({
           onPress={() => setOpenOverlay('caption')}
         />
       </ButtonRow>
-      <Sheet title={t('pdf.photoNumber', { number })} isOpen={openOverlay === 'caption'} onClose={closeOverlay}>
+      <Sheet
+        title={t('pdf.photoNumber', { number })}
+        isOpen={openOverlay === 'caption'}
+        onClose={closeOverlay}
+      >
         <TextField
           label={t('photos.caption')}
           value={photo.caption ?? ''}

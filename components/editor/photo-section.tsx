@@ -57,7 +57,7 @@ export function PhotoSection({ session, photoImport }: PhotoSectionProps): React
         renderActions={(photo) => (
           <PhotoActions
             photo={photo}
- number={photos.indexOf(photo) + 1}
+            number={photos.indexOf(photo) + 1}
             onCaptionChange={(text) => store.update((draft) => setCaption(draft, photo.id, text))}
             onDelete={() => deletePhoto(photo.id)}
           />
