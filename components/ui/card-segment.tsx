@@ -20,16 +20,12 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
       style={[
         styles.segment,
         isFirst && styles.first,
-        isLast && styles.last,
+        isLast ? styles.last : styles.overlap,
         { backgroundColor: colors.surface },
       ]}
     >
       {children}
-      {!isFirst && (
-        <View style={styles.divider}>
-          <Divider />
-        </View>
-      )}
+      {!isLast && <Divider />}
     </View>
   );
 }
@@ -37,7 +33,7 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
 const styles = StyleSheet.create({
   segment: { overflow: 'hidden' },
   // FlashList ignores a height difference of one point, which would leave a gap between rows.
-  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
+  overlap: { paddingBottom: 1, marginBottom: -1 },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });
