@@ -28,8 +28,8 @@ interface EditorState {
   /** The open sessions. A screen keeps its own reference, which outlasts the exit animation. */
   report?: ReportSession;
   pass?: PassSession;
-  /** True from the restoration of a session until its screen is opened. */
-  isReopenPending: boolean;
+  /** Set from the restoration at start-up until the navigator has presented its outcome. */
+  pendingRestoration?: { hasUnreadableDraft: boolean };
 }
 
 export interface EditorSessions {
@@ -41,7 +41,7 @@ export interface EditorSessions {
 }
 
 export function createEditorSessions({ persistence, reportRepository }: AppStores): EditorSessions {
-  const state = createStore<EditorState>(() => ({ isReopenPending: false }));
+  const state = createStore<EditorState>(() => ({}));
   const storedPassEdit = createStoredValue(persistence, 'passEditorDraft', storedPassEditSchema);
   const onFailure = (): void => persistence.onFailure('save');
 

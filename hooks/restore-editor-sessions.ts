@@ -37,7 +37,7 @@ async function isPassEditPending(
 export async function restoreEditorSessions(
   sessions: EditorSessions,
   repository: ReportRepository,
-): Promise<{ hasUnreadableDraft: boolean }> {
+): Promise<void> {
   const [reportResult, passResult] = await Promise.all([
     repository.loadDraft(),
     sessions.storedPassEdit.load(),
@@ -49,13 +49,13 @@ export async function restoreEditorSessions(
 
   if (reportDraft) sessions.startReport(await readOriginal(repository, reportDraft), reportDraft);
   if (isPassPending) sessions.startPass(storedPass.edit, storedPass.draft);
-  if (reportDraft || isPassPending) sessions.state.setState({ isReopenPending: true });
 
   if (reportResult.status === 'unreadable') await repository.discardDraft();
-  if (passResult.status === 'unreadable' || (storedPass && !isPassPending)) {
-    await sessions.storedPassEdit.save(null);
+  if (passResult.status === 'unreadable') await sessions.storedPassEdit.save(null);
+
+  const hasUnreadableDraft = [reportResult.status, passResult.status].includes('unreadable');
+  if (reportDraft || isPassPending || hasUnreadableDraft) {
+    sessions.state.setState({ pendingRestoration: { hasUnreadableDraft } });
   }
-  return {
-    hasUnreadableDraft: reportResult.status === 'unreadable' || passResult.status === 'unreadable',
-  };
+  if (storedPass && !isPassPending) await sessions.storedPassEdit.save(null);
 }

@@ -72,7 +72,7 @@ export async function runTour(context) {
   await pressButton(t('editor.keepEditing'));
 
   await context.restart();
-  await waitForPhoto(1, 1);
+  await page.getByText(t('editor.restored')).waitFor();
   await capture('restored-draft');
 
   await pressButton(t('editor.save'));
