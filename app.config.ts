@@ -3,8 +3,9 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
-import { LANGUAGES } from './lib/i18n/languages';
-import { permissions } from './lib/i18n/locales/en/permissions.json';
+import { createI18n } from './lib/i18n/create-i18n';
+import { LANGUAGES, type Language } from './lib/i18n/languages';
+import { permissions } from './lib/i18n/locales/en.json';
 import { withStorageSize } from './lib/native/with-storage-size';
 import { COLORS } from './lib/theme/colors';
 import { version } from './package.json';
@@ -33,6 +34,17 @@ const ACCESSED_API_REASONS = {
 // A development build loads its code from Metro over the network. Any other build is a release.
 const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
+/** Keys outside `ios` would also go to Android, whose release lint rejects them. */
+function getLocalizedPrompts(language: Language): { ios: Record<string, string> } {
+  const { t } = createI18n(language);
+  return {
+    ios: {
+      NSCameraUsageDescription: t('permissions.camera'),
+      NSPhotoLibraryUsageDescription: t('permissions.photos'),
+    },
+  };
+}
+
 const config: ExpoConfig = {
   name: 'Arcjoule',
   slug: 'arcjoule',
@@ -42,6 +54,9 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, getLocalizedPrompts(language)]),
+  ),
   experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,

@@ -4,7 +4,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 
 import { loadLanguageResources } from './language-resources';
 import type { Language } from './languages';
-import type { catalogue } from './locales/en';
+import type catalogue from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
