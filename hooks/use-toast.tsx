@@ -23,17 +23,22 @@ export const TOAST_TYPE = 'app';
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 8000;
 
-const ToastContext = createContext<((toast: ToastContent) => void) | undefined>(undefined);
+/** Replaces the current toast. `undefined` dismisses it. */
+type ShowToast = (toast: ToastContent | undefined) => void;
 
-const ToastCountContext = createContext(0);
+const ToastContext = createContext<ShowToast | undefined>(undefined);
+
+const ToastStateContext = createContext<ToastState>({ toastCount: 0 });
 
 interface ToastState {
+  /** `undefined` after a dismissal. */
   toast?: ToastContent;
   toastCount: number;
 }
 
-function addToast({ toastCount }: ToastState, toast: ToastContent): ToastState {
-  return { toast, toastCount: toastCount + 1 };
+function replaceToast(state: ToastState, toast: ToastContent | undefined): ToastState {
+  if (toast) return { toast, toastCount: state.toastCount + 1 };
+  return state.toast ? { toastCount: state.toastCount } : state;
 }
 
 /**
@@ -41,7 +46,8 @@ function addToast({ toastCount }: ToastState, toast: ToastContent): ToastState {
  * closes would otherwise go to the sheet's host and be unmounted with it.
  */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const [{ toast, toastCount }, showToast] = useReducer(addToast, { toastCount: 0 });
+  const [state, showToast] = useReducer(replaceToast, { toastCount: 0 });
+  const { toast } = state;
 
   useEffect(() => {
     if (!toast) return;
@@ -54,16 +60,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={showToast}>
-      <ToastCountContext value={toastCount}>{children}</ToastCountContext>
+      <ToastStateContext value={state}>{children}</ToastStateContext>
     </ToastContext>
   );
 }
 
-export function useShowToast(): (toast: ToastContent) => void {
+export function useShowToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
-/** Returns the number of toasts requested so far. */
-export function useToastCount(): number {
-  return use(ToastCountContext);
+export function useToastState(): ToastState {
+  return use(ToastStateContext);
 }

@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: 6,
   },
 });

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useCalculatorStore } from '@/hooks/use-calculator-draft';
 import { setLength } from '@/lib/calculator/draft-updates';
-import { SPACING } from '@/lib/theme/metrics';
+import { MIN_TOUCH_SIZE, VERTICAL_HIT_SLOP } from '@/lib/theme/metrics';
 
 import { PipeLengthForm } from './pipe-length-form';
 
@@ -22,7 +22,7 @@ export function PipeLengthButton(): ReactElement {
     <>
       <Touchable
         label={t('pipe.title')}
-        hitSlop={SPACING.xs}
+        hitSlop={VERTICAL_HIT_SLOP}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >
@@ -43,5 +43,10 @@ export function PipeLengthButton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: 40, minHeight: 40, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

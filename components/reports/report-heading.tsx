@@ -7,6 +7,7 @@ import { joinFacts } from '@/lib/i18n/pass-text';
 import type { Report } from '@/lib/reports/schemas';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { ReportDescription } from './report-description';
 import { RestoredCopyChip } from './restored-copy-chip';
 
 export function ReportHeading({ report }: { report: Report }): ReactElement {
@@ -25,7 +26,7 @@ export function ReportHeading({ report }: { report: Report }): ReactElement {
           <RestoredCopyChip />
         </View>
       )}
-      {report.description !== '' && <Text>{report.description}</Text>}
+      {report.description !== '' && <ReportDescription description={report.description} />}
     </View>
   );
 }

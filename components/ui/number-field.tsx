@@ -5,7 +5,7 @@ import { useColors } from '@/hooks/use-colors';
 import { useEntryError } from '@/hooks/use-entry-error';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useNumberInput, type NumberInputOptions } from '@/hooks/use-number-input';
-import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { RADIUS, VERTICAL_HIT_SLOP } from '@/lib/theme/metrics';
 
 import { FieldFrame } from './field-frame';
 import { NumberTextInput } from './number-text-input';
@@ -57,7 +57,7 @@ export function NumberField({
     <Pressable
       accessible={false}
       tabIndex={-1}
-      hitSlop={SPACING.xs}
+      hitSlop={VERTICAL_HIT_SLOP}
       onPress={focusInput}
       style={[styles.outline, { borderColor: error ? colors.errorText : focusColor }]}
     >
@@ -68,7 +68,7 @@ export function NumberField({
 
 const styles = StyleSheet.create({
   outline: {
-    minWidth: 104,
+    minWidth: 96,
     maxWidth: '70%',
     minHeight: 40,
     justifyContent: 'center',

@@ -3,6 +3,7 @@ import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { useColors } from '@/hooks/use-colors';
+import { useShowToast } from '@/hooks/use-toast';
 
 import { KeyboardBar } from './keyboard-bar';
 import { ModalToastHost } from './toast-host';
@@ -20,8 +21,14 @@ export interface OverlayProps {
 /** The modal layer under sheets and dialogs. A native modal holds the screen reader's focus. */
 export function Overlay({ isOpen, onClose, onDismissed, children }: OverlayProps): ReactElement {
   const colors = useColors();
+  const showToast = useShowToast();
   const wasOpen = useRef(isOpen);
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
+
+  // An earlier toast would stay beneath the overlay, dimmed and out of reach.
+  useEffect(() => {
+    if (isOpen) showToast(undefined);
+  }, [isOpen, showToast]);
 
   useEffect(() => {
     // Android's Modal never calls `onDismiss`.

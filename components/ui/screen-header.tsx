@@ -35,7 +35,9 @@ export function StackHeader({ title, accessory }: HeaderProps): ReactElement {
       <Text variant="heading" align="center" role="heading" maxFontSizeMultiplier={1.4}>
         {title}
       </Text>
-      <View style={[styles.side, styles.end]}>{accessory}</View>
+      <View style={[styles.side, styles.end]}>
+        <View style={styles.accessory}>{accessory}</View>
+      </View>
     </View>
   );
 }
@@ -52,6 +54,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   stackHeader: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: 52 },
-  side: { flexGrow: 1, flexBasis: 'auto', minWidth: MIN_TOUCH_SIZE + SPACING.lg },
-  end: { alignItems: 'flex-end', paddingRight: SPACING.lg },
+  side: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE + SPACING.lg, paddingRight: SPACING.lg },
+  // Balances the back button, so that the title is centered.
+  accessory: { minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end' },
+  end: { alignItems: 'flex-end' },
 });

@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   const hasSelection = options.some((option) => option.value === value);
   const unselectedStyle = hasSelection
     ? undefined
-    : { borderWidth: 1, borderColor: colors.inputBorder };
+    : { borderWidth: 1, borderColor: colors.gaugeTrack, backgroundColor: colors.background };
   const selectedStyle = {
     backgroundColor: colors.selectedControl,
     boxShadow: `0 1px 3px ${colors.shadow}`,

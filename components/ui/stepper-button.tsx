@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
-import { RADIUS, SPACING } from '@/lib/theme/metrics';
+import { RADIUS, VERTICAL_HIT_SLOP } from '@/lib/theme/metrics';
 import type { StepDirection } from '@/lib/units/stepping';
 
 import { Icon } from './icon';
@@ -39,7 +39,7 @@ export function StepperButton({
   return (
     <Touchable
       label={label}
-      hitSlop={SPACING.xs}
+      hitSlop={VERTICAL_HIT_SLOP}
       delayLongPress={HOLD_DELAY_MS}
       onPress={() => {
         onStep(direction);

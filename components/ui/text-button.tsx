@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/lib/theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING, VERTICAL_HIT_SLOP } from '@/lib/theme/metrics';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -28,10 +28,10 @@ export function TextButton({
       label={label}
       onPress={onPress}
       disabled={isDisabled}
-      hitSlop={SPACING.xs}
+      hitSlop={VERTICAL_HIT_SLOP}
       style={styles.button}
     >
-      {icon && <Icon name={icon} size={17} color={color} />}
+      {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant={variant} color={color}>
         {label}
       </Text>
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: 40,
-    minWidth: 40,
+    minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
   },
 });

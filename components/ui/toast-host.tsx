@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { ColorSchemeContext } from '@/hooks/use-colors';
-import { TOAST_TYPE, useToastCount, type ToastContent } from '@/hooks/use-toast';
+import { TOAST_TYPE, useToastState, type ToastContent } from '@/hooks/use-toast';
 import { COLORS, type ColorToken } from '@/lib/theme/colors';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/lib/theme/metrics';
 
@@ -21,13 +21,14 @@ const TONE_ICONS: Record<ToastContent['tone'], { name: IconName; color: ColorTok
   error: { name: 'alert-circle', color: 'errorText' },
 };
 
-function renderToast({
+function ToastCard({
   props,
   isVisible,
   hide,
 }: ToastConfigParams<ToastContent>): ReactElement | null {
+  const { toast } = useToastState();
   // The library keeps a hidden toast mounted, where a screen reader would still reach its action.
-  if (!isVisible) return null;
+  if (!isVisible || props !== toast) return null;
   const { tone, message, action } = props;
   return (
     <ColorSchemeContext value="dark">
@@ -50,7 +51,7 @@ function renderToast({
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { [TOAST_TYPE]: renderToast };
+const TOAST_CONFIG: ToastConfig = { [TOAST_TYPE]: (params) => <ToastCard {...params} /> };
 
 export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -69,7 +70,7 @@ export function ToastHost({ position }: { position: 'top' | 'bottom' }): ReactEl
  * that registered last, and the key makes this one register again for each toast.
  */
 export function ModalToastHost(): ReactElement {
-  return <ToastHost key={useToastCount()} position="top" />;
+  return <ToastHost key={useToastState().toastCount} position="top" />;
 }
 
 const styles = StyleSheet.create({

@@ -78,3 +78,8 @@ body:has(.camera-display) .system-bars {
 .camera-display canvas {
   translate: -50% -50%;
 }
+
+/* A hidden toast lies below the screen; a phone cannot scroll to it. */
+#root {
+  overflow: clip;
+}

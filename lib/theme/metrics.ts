@@ -4,6 +4,9 @@ export const RADIUS = { control: 12, button: 16, card: 20, sheet: 28, pill: 999 
 
 export const MIN_TOUCH_SIZE = 48;
 
+/** Extends a control that is drawn 40 high to `MIN_TOUCH_SIZE`, without covering its neighbors. */
+export const VERTICAL_HIT_SLOP = { top: 4, bottom: 4 } as const;
+
 /** Width of the centered content column on a tablet. */
 export const MAX_CONTENT_WIDTH = 600;
 

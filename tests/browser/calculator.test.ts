@@ -7,7 +7,7 @@ let preview;
 let actions;
 
 beforeEach(async () => {
-  preview = await openPreview({ hasTouch: true });
+  preview = await openPreview({ hasTouch: true, viewport: { width: 390, height: 720 } });
   actions = createPageActions(preview.page);
   await actions.fillField('Current', '200');
   await actions.fillField('Voltage', '25');
