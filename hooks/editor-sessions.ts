@@ -28,15 +28,21 @@ interface EditorState {
   /** The open sessions. A screen keeps its own reference, which outlasts the exit animation. */
   report?: ReportSession;
   pass?: PassSession;
-  /** Set from the restoration at start-up until the navigator has presented its outcome. */
+  /** Set from the restoration of a draft until the navigator has presented its outcome. */
   pendingRestoration?: { hasUnreadableDraft: boolean };
 }
 
 export interface EditorSessions {
   state: StoreApi<EditorState>;
   storedPassEdit: StoredValue<StoredPassEdit>;
-  /** Neither function replaces a session with unsaved changes whose screen was unmounted. */
+  /**
+   * Call while no editor is on screen. A render error unmounts the editors and leaves their
+   * sessions open. If one has unsaved changes, this requests their screens and returns true.
+   */
+  reopenUnsavedSessions(): boolean;
+  /** Closes any open session. */
   startReport(original: EditorDraft, restoredDraft?: EditorDraft): void;
+  /** Closes any open pass session. */
   startPass(edit: PassEdit, restoredDraft?: CalculatorDraft): void;
 }
 
@@ -48,8 +54,14 @@ export function createEditorSessions({ persistence, reportRepository }: AppStore
   return {
     state,
     storedPassEdit,
+    reopenUnsavedSessions() {
+      const { report, pass } = state.getState();
+      if (!hasUnsavedChanges(report) && !hasUnsavedChanges(pass)) return false;
+      state.setState({ pendingRestoration: { hasUnreadableDraft: false } });
+      return true;
+    },
     startReport(original, restoredDraft) {
-      if (hasUnsavedChanges(state.getState().report)) return;
+      state.getState().pass?.close();
       state.getState().report?.close();
       const session = createDraftSession({
         draft: restoredDraft ?? original,
@@ -62,7 +74,6 @@ export function createEditorSessions({ persistence, reportRepository }: AppStore
       state.setState({ report: { ...session, original, isRestored: restoredDraft !== undefined } });
     },
     startPass(edit, restoredDraft) {
-      if (hasUnsavedChanges(state.getState().pass)) return;
       state.getState().pass?.close();
       const session = createDraftSession({
         draft: restoredDraft ?? edit.initialDraft,

@@ -13,6 +13,7 @@ import { useAppStores } from './use-app-stores';
 import { useEditorSessions } from './use-editor-sessions';
 import { useOpenPassEditor } from './use-open-pass-editor';
 import { useShowSaveFailure } from './use-show-save-failure';
+import { useShowToast } from './use-toast';
 
 interface EditorOpeners {
   openNewReport(): void;
@@ -29,10 +30,14 @@ export function useOpenEditor(): EditorOpeners {
   const { reportRepository } = useAppStores();
   const { openNewPass } = useOpenPassEditor();
   const showSaveFailure = useShowSaveFailure();
+  const showToast = useShowToast();
 
   function openDraft(draft: EditorDraft): void {
     // The second tap of a double tap would close the session of the first.
     if (!navigation.isFocused()) return;
+    if (sessions.reopenUnsavedSessions()) return;
+    // Undo changes the stored report only, so saving the draft would bring the pass back.
+    showToast(undefined);
     sessions.startReport(draft);
     router.navigate('/report/edit');
   }

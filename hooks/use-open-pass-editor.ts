@@ -26,6 +26,7 @@ export function useOpenPassEditor(): PassEditorOpeners {
   function openEdit(edit: PassEdit): void {
     // The second tap of a double tap would close the session of the first.
     if (!navigation.isFocused()) return;
+    if (edit.destination === 'report' && sessions.reopenUnsavedSessions()) return;
     // After a kill, the pass can only be restored together with the draft that it belongs to.
     if (edit.destination === 'editorDraft') void sessions.state.getState().report?.flush();
     sessions.startPass(edit);

@@ -8,8 +8,8 @@ import { useEditorSessions } from './use-editor-sessions';
 import { useShowToast } from './use-toast';
 
 /**
- * Rebuilds the screen stack that was open when the app was killed with a draft, and tells the user.
- * The provider cannot: it mounts before the navigator and the toast host.
+ * Rebuilds the screen stack that was open when the app was killed or crashed with a draft, and
+ * tells the user. The provider cannot: it mounts before the navigator and the toast host.
  */
 export function useReopenEditor(): void {
   const { t } = useTranslation();
@@ -18,11 +18,16 @@ export function useReopenEditor(): void {
   const { state } = useEditorSessions();
   const pendingRestoration = useStore(state, (current) => current.pendingRestoration);
 
+  function showReportList(): void {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/reports');
+  }
+
   const presentRestoration = useEffectEvent((hasUnreadableDraft: boolean) => {
     state.setState({ pendingRestoration: undefined });
     const { report, pass } = state.getState();
 
-    if (report || pass) router.navigate('/reports');
+    if (report || pass) showReportList();
     if (report) router.push('/report/edit');
     if (pass?.edit.destination === 'report') router.push(`/report/${pass.edit.reportId}`);
     if (pass) router.push('/report/pass');
