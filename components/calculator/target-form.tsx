@@ -13,6 +13,7 @@ import { useCalculatorDraft, useCalculatorStore } from '@/hooks/use-calculator-d
 import { usePreference } from '@/hooks/use-preferences';
 import { getDraftTarget } from '@/lib/calculator/draft';
 import { setTarget } from '@/lib/calculator/draft-updates';
+import type { HeatInputBasis } from '@/lib/welding/heat-input';
 import { hasTarget } from '@/lib/welding/target';
 import { evaluateTargetEntries, type TargetEntries } from '@/lib/welding/target-entry';
 
@@ -29,14 +30,16 @@ export function TargetForm({ onDone }: { onDone(): void }): ReactElement {
     max: target.targetMax ?? null,
   });
   // A preselected basis would let a US limit be judged with k, which passes a failing weld.
-  const [basis, setBasis] = useState(hasChosenBasis || hasTarget(target) ? draftBasis : undefined);
+  const preselectedBasis = hasChosenBasis || hasTarget(target) ? draftBasis : undefined;
+  const [chosenBasis, setChosenBasis] = useState<HeatInputBasis>();
+  const basis = chosenBasis ?? preselectedBasis;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const evaluation = evaluateTargetEntries(entries);
 
   function submit(): void {
     setIsSubmitted(true);
     if (evaluation.status !== 'valid' || !basis) return;
-    recordBasisChoice(basis);
+    if (chosenBasis) recordBasisChoice(chosenBasis);
     store.commit((draft) => setTarget(draft, evaluation.target, basis));
     onDone();
   }
@@ -56,7 +59,7 @@ export function TargetForm({ onDone }: { onDone(): void }): ReactElement {
       </Card>
       <Section title={t('basis.title')}>
         <Card>
-          <BasisControl basis={basis} onChange={setBasis} />
+          <BasisControl basis={basis} onChange={setChosenBasis} />
           {isSubmitted && !basis && <InlineMessage tone="error" message={t('basis.required')} />}
         </Card>
       </Section>

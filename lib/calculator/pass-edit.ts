@@ -26,12 +26,15 @@ export const storedPassEditSchema = z
 
 export type StoredPassEdit = z.infer<typeof storedPassEditSchema>;
 
-/** Continues from the last of `passes`, or else from the Calculator tab without its timer. */
+/**
+ * Continues from the last of `passes`, or else from the Calculator tab. The timer and the per-pass
+ * values stay in the tab only, where they can still be saved.
+ */
 export function createNewPassDraft(passes: Pass[], tabDraft: CalculatorDraft): CalculatorDraft {
   const lastPass = passes.at(-1);
-  return lastPass
-    ? clearPerPassValues(createDraftFromPass(lastPass))
-    : { ...tabDraft, timer: null };
+  return clearPerPassValues(
+    lastPass ? createDraftFromPass(lastPass) : { ...tabDraft, timer: null },
+  );
 }
 
 export function hasPassChanges(draft: CalculatorDraft, { initialDraft }: PassEdit): boolean {

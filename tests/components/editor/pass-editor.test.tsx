@@ -91,6 +91,32 @@ test('a first pass starts from the Calculator tab, and leaves it untouched', asy
   expect(getField('Current')).toHaveDisplayValue('187');
 });
 
+test('a first pass does not take the time that the Calculator tab can still save', async () => {
+  const { user } = await renderApp();
+  await pressRadio(user, 'Length + time');
+  await fillFields(user, { Length: '300', Time: '60' });
+  await openTab(user, 'Reports');
+  await pressButton(user, 'New report');
+
+  await pressButton(user, 'Add pass');
+
+  expect(getField('Time')).toHaveDisplayValue('');
+});
+
+test('editing the limits of a pass does not make its basis the preference', async () => {
+  const passes = [buildPass({ heatInputBasis: 'withoutK', targetMax: 1 })];
+  const { user, services } = await openEditor({ passes });
+  await pressButton(user, 'Pass 1');
+  await pressButton(user, 'Target');
+  await replaceText(user, 'Max', '1.2');
+  await pressButton(user, 'Set target');
+  await saveBothEditors(user);
+
+  await restartApp(services);
+
+  expect(screen.getByText('Heat input · with k')).toBeOnTheScreen();
+});
+
 test('an invalid temperature is refused', async () => {
   const { user } = await openEditor({ passes: [buildPass()] });
   await pressButton(user, 'Pass 1');
