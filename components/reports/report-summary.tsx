@@ -24,13 +24,13 @@ interface ReportSummaryProps {
 export function ReportSummary({ passes, statistics }: ReportSummaryProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { basis, minPass, maxPass, averageKjMm, uncheckedCount } = statistics;
+  const { basis, minPass, maxPass, averageKjMm, sharedTarget, uncheckedCount } = statistics;
   const values = [
     { key: 'min', label: t('reportView.min'), text: formatResult(minPass, formatter) },
     {
       key: 'average',
       label: t('pdf.summary.average'),
-      text: formatter.formatHeatInput(averageKjMm),
+      text: formatter.formatHeatInput(averageKjMm, sharedTarget),
     },
     { key: 'max', label: t('reportView.max'), text: formatResult(maxPass, formatter) },
   ];

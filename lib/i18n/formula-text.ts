@@ -50,6 +50,8 @@ export function formatFormula(
     formatter.units[readings.speedMode === 'speed' ? 'speed' : 'length'],
   );
   if (unit === formatter.units.heatInput) return formula;
-  const result = formatter.formatNumber(roundHeatInput(heatInputKjMm, {}, unit, RESULT_DECIMALS));
+  const result = formatter.formatNumber(
+    roundHeatInput(heatInputKjMm, calculation, unit, RESULT_DECIMALS),
+  );
   return `${formula} = ${result}\u00a0${t(`units.${unit}`)}`;
 }

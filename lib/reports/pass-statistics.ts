@@ -1,5 +1,5 @@
 import type { HeatInputBasis } from '@/lib/welding/heat-input';
-import { getTargetBand } from '@/lib/welding/target';
+import { getTargetBand, type Target } from '@/lib/welding/target';
 
 import type { Pass } from './schemas';
 
@@ -15,6 +15,8 @@ export interface PassStatistics extends VerdictCounts {
   maxPass: Pass;
   /** The arithmetic mean, not weighted by length. */
   averageKjMm: number;
+  /** Empty unless all passes have the same limits. The average is displayed against it. */
+  sharedTarget: Target;
   basis: HeatInputBasis | 'mixed';
 }
 
@@ -32,11 +34,16 @@ export function calculatePassStatistics(passes: Pass[]): PassStatistics | undefi
   if (!firstPass) return undefined;
 
   const hasOneBasis = passes.every((pass) => pass.heatInputBasis === firstPass.heatInputBasis);
+  const { targetMin, targetMax } = firstPass;
+  const hasOneTarget = passes.every(
+    (pass) => pass.targetMin === targetMin && pass.targetMax === targetMax,
+  );
   return {
     ...countVerdicts(passes),
     minPass: passes.reduce((min, pass) => (pass.heatInputKjMm < min.heatInputKjMm ? pass : min)),
     maxPass: passes.reduce((max, pass) => (pass.heatInputKjMm > max.heatInputKjMm ? pass : max)),
     averageKjMm: passes.reduce((sum, pass) => sum + pass.heatInputKjMm, 0) / passes.length,
+    sharedTarget: hasOneTarget ? { targetMin, targetMax } : {},
     basis: hasOneBasis ? firstPass.heatInputBasis : 'mixed',
   };
 }

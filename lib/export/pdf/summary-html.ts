@@ -60,7 +60,7 @@ export function renderSummary(
   statistics: PassStatistics,
   { t, formatter }: ExportContext,
 ): Markup {
-  const { minPass, maxPass, averageKjMm, outsideCount, uncheckedCount } = statistics;
+  const { minPass, maxPass, averageKjMm, sharedTarget, outsideCount, uncheckedCount } = statistics;
   const checkedCount = passes.length - uncheckedCount;
 
   function renderExtreme(key: 'min' | 'max', pass: Pass): Markup {
@@ -72,7 +72,7 @@ export function renderSummary(
   return markup`<h2>${t('pdf.summary.title', { unit: formatter.getUnitLabel('heatInput') })}</h2>
     <dl class="summary">
       ${renderExtreme('min', minPass)}
-      ${renderField(t('pdf.summary.average'), formatter.formatHeatInput(averageKjMm))}
+      ${renderField(t('pdf.summary.average'), formatter.formatHeatInput(averageKjMm, sharedTarget))}
       ${renderExtreme('max', maxPass)}
       ${checkedCount > 0 && renderField(t('pdf.summary.outside'), outsideText)}
       ${uncheckedCount > 0 && renderField(t('pdf.verdicts.none'), String(uncheckedCount))}

@@ -17,6 +17,14 @@ test.each([
   [{}, { speedUnit: 'mm/s' }, '0.80 × 25.0 V × 200 A ÷ (1000 × 5.0 mm/s)'],
   [{}, { speedUnit: 'cm/min' }, '0.80 × 25.0 V × 200 A × 60 ÷ (1000 × 30 cm/min) = 8.00 kJ/cm'],
   [
+    {
+      readings: { speedMode: 'speed', currentA: 301, voltageV: 25, speedMmMin: 300 },
+      targetMax: 1.2,
+    },
+    { heatInputUnit: 'kJ/cm' },
+    '0.80 × 25.0 V × 301 A × 60 ÷ (1000 × 300 mm/min) = 1.204 kJ/mm',
+  ],
+  [
     { readings: TIMED_READINGS, heatInputBasis: 'withoutK' },
     UNIT_SETS.in,
     '28.0 V × 280 A × 80.0 s ÷ (1000 × 12 in)',

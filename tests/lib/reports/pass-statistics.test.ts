@@ -32,3 +32,11 @@ test('each pass is counted against its own target', () => {
 
   expect(countVerdicts(passes)).toEqual({ outsideCount: 2, uncheckedCount: 1 });
 });
+
+test.each([
+  [[{ targetMax: 1 }, { targetMax: 1 }], { targetMax: 1 }],
+  [[{ targetMax: 1 }, { targetMax: 2 }], {}],
+  [[{ targetMin: 1 }, {}], {}],
+])('the shared target of %j is %j', (targets, expectedTarget) => {
+  expect(calculatePassStatistics(targets.map(buildPass)).sharedTarget).toEqual(expectedTarget);
+});

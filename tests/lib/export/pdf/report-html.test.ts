@@ -53,6 +53,14 @@ test.each([
   expect(buildHtml({ passes }).match(/<table[^>]*><thead>/g)).toHaveLength(expectedCount);
 });
 
+test('an average just above the limit of all passes does not read as equal to it', () => {
+  const readings = { speedMode: 'speed', currentA: 301, voltageV: 25, speedMmMin: 300 };
+
+  const html = buildHtml({ passes: [buildPass({ readings, targetMax: 1.2 })] });
+
+  expect(html).toContain('<dt>Average</dt><dd>1.204</dd>');
+});
+
 test('passes without a target are not counted as checked', () => {
   expect(buildHtml({ passes: [{ targetMax: 0.7 }, {}].map(buildPass) })).toContain(
     '<dd>1 of 1</dd>',
