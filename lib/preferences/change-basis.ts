@@ -1,5 +1,5 @@
 import type { CalculatorDraft } from '@/lib/calculator/draft';
-import type { FinderDraft } from '@/lib/finder/draft';
+import { createInitialFinderDraft, type FinderDraft } from '@/lib/finder/draft';
 import type { HeatInputBasis } from '@/lib/welding/heat-input';
 
 interface Drafts {
@@ -15,10 +15,24 @@ export function usesOtherBasis({ calculator, finder }: Drafts, basis: HeatInputB
   );
 }
 
+/** The target of an untouched Finder is an example, which the user did not enter for any basis. */
+function isExampleDraft(finder: FinderDraft): boolean {
+  return JSON.stringify(finder) === JSON.stringify(createInitialFinderDraft(finder.heatInputBasis));
+}
+
+function clearFinderTarget(finder: FinderDraft): FinderDraft {
+  if (isExampleDraft(finder)) return finder;
+  return {
+    ...finder,
+    targetEntries: { single: null, min: null, max: null },
+    selectedRowIndex: null,
+  };
+}
+
 export function hasAnyTarget({ calculator, finder }: Drafts): boolean {
   return (
     Object.keys(calculator.targets).length > 0 ||
-    Object.values(finder.targetEntries).some((entry) => entry !== null)
+    (!isExampleDraft(finder) && Object.values(finder.targetEntries).some((entry) => entry !== null))
   );
 }
 
@@ -26,11 +40,6 @@ export function hasAnyTarget({ calculator, finder }: Drafts): boolean {
 export function resetDraftsToBasis(drafts: Drafts, heatInputBasis: HeatInputBasis): Drafts {
   return {
     calculator: { ...drafts.calculator, heatInputBasis, targets: {} },
-    finder: {
-      ...drafts.finder,
-      heatInputBasis,
-      targetEntries: { single: null, min: null, max: null },
-      selectedRowIndex: null,
-    },
+    finder: { ...clearFinderTarget(drafts.finder), heatInputBasis },
   };
 }

@@ -40,7 +40,7 @@ export async function runTour({ page, t, capture, openTab, findControl, ...actio
   await selectOption(t('quantities.length'), 'in');
   await capture('inch-question');
   await pressButton(t('settings.inchQuestion.withoutK'));
-  await capture('targets-cleared');
+  await capture('basis-changed');
 
   // A toast can cover the row, so it is activated from the keyboard.
   await findControl('button', t('defaultFactors.title')).press('Enter');

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { renderFinder } from '@/tests/support/finder-actions';
 import { renderApp } from '@/tests/support/render-app';
 import { fillFields, openTab, pressRadio, setTarget } from '@/tests/support/user-actions';
 
@@ -21,6 +22,17 @@ test('a change of basis applies to the Calculator and clears its target', async 
   expect(screen.queryByTestId('target-band')).toBeNull();
 });
 
+test('a change of basis applies to the Finder and clears its target', async () => {
+  const { user } = await renderFinder({ draft: { target: { min: 1, max: 1.4 } } });
+  await openTab(user, 'Settings');
+
+  await pressRadio(user, 'No k · ASME, AWS');
+  await openTab(user, 'Finder');
+
+  expect(screen.getByText('Set current to · no k')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a target')).toBeOnTheScreen();
+});
+
 test('a toast says that targets were cleared', async () => {
   const user = await renderSettingsWithTarget();
 
@@ -29,13 +41,12 @@ test('a toast says that targets were cleared', async () => {
   expect(screen.getByText(/without k\. Your targets were cleared\./)).toBeOnTheScreen();
 });
 
-test('the toast mentions no targets if none are left to clear', async () => {
+test('the toast mentions no targets on a fresh install', async () => {
   const { user } = await renderApp({ route: '/settings' });
+
   await pressRadio(user, 'No k · ASME, AWS');
 
-  await pressRadio(user, 'With k · ISO');
-
-  expect(screen.getByText('Heat input is now counted with k.')).toBeOnTheScreen();
+  expect(screen.getByText('Heat input is now counted without k.')).toBeOnTheScreen();
 });
 
 test('pressing the basis in use keeps the target', async () => {

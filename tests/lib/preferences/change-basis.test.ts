@@ -1,4 +1,5 @@
 import { createInitialDraft } from '@/lib/calculator/draft';
+import { createInitialFinderDraft } from '@/lib/finder/draft';
 import { hasAnyTarget, resetDraftsToBasis, usesOtherBasis } from '@/lib/preferences/change-basis';
 
 import { buildFinderDraft } from '../../support/finder-builders';
@@ -35,5 +36,13 @@ test('a reset applies the basis to both drafts and clears only their targets', (
 
   expect(resetDraftsToBasis(drafts, 'withoutK')).toEqual(
     buildDrafts({ calculator: basis, finder: basis }),
+  );
+});
+
+test('a reset keeps the example of an untouched Finder', () => {
+  const drafts = { ...buildDrafts(), finder: createInitialFinderDraft('withK') };
+
+  expect(resetDraftsToBasis(drafts, 'withoutK').finder).toEqual(
+    createInitialFinderDraft('withoutK'),
   );
 });
