@@ -1,4 +1,4 @@
-import type { KeyValueStore, Services } from '@/lib/services';
+import type { FileStore, KeyValueStore, Services } from '@/lib/services';
 
 import { createActivity, type Activity, type SharedFile } from './activity';
 import { createFakeArMeter } from './ar/fake-ar-meter';
@@ -50,6 +50,27 @@ function createFakeKeyValueStore(values: Map<string, string>, scenario: Scenario
   };
 }
 
+function createFakeFileStore(
+  files: Map<string, FileContent>,
+  scenario: Scenario,
+  getUri: (path: string) => string,
+): FileStore {
+  const store = createMemoryFileStore({
+    files,
+    isDiskFull: () => scenario.diskFull === true,
+    getUri,
+  });
+  return {
+    ...store,
+    // Only this makes the report list fail: unreadable keys are rebuilt from the files.
+    async list(directory) {
+      if (scenario.fileListFailure)
+        throw new Error(`Simulated read failure: directory=${directory}`);
+      return store.list(directory);
+    },
+  };
+}
+
 /** Needs no DOM. `createFakeServices(previousServices)` keeps the stored data and the scenario. */
 export function createFakeServices({
   values = new Map(),
@@ -71,11 +92,7 @@ export function createFakeServices({
     scenario,
     activity,
     keyValueStore: createFakeKeyValueStore(values, scenario),
-    fileStore: createMemoryFileStore({
-      files,
-      isDiskFull: () => scenario.diskFull === true,
-      getUri: getFileUri,
-    }),
+    fileStore: createFakeFileStore(files, scenario, getFileUri),
     directoryPicker: createFakeDirectoryPicker(externalFiles, scenario),
     photoPicker: createFakePhotoPicker({ scenario, activity, pendingUris, createImageUri }),
     jpegEncoder: createFakeJpegEncoder(

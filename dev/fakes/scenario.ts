@@ -1,6 +1,7 @@
 export const SCENARIO_LABELS = {
   diskFull: 'Disk full',
   keyValueReadFailure: 'Key-value reads fail',
+  fileListFailure: 'Reports fail to load',
   cameraDenied: 'Camera denied',
   photoCancelled: 'Photo picker cancelled',
   corruptImage: 'One corrupt image',

@@ -1,12 +1,12 @@
-import { failNextListLoad } from '../support/fail-next-list-load';
 import { swipeReportRow } from '../support/swipe-report-row';
 
 export async function runTour(context) {
-  const { t, page, capture, pressButton, openTab, findControl, restart } = context;
+  const { t, page, capture, pressButton, openTab, findControl, restart, setScenario } = context;
 
-  await failNextListLoad(page);
+  await setScenario({ fileListFailure: true });
   await openTab(t('tabs.reports'));
   await capture('load-failed');
+  await setScenario({ fileListFailure: false });
   await pressButton(t('common.retry'));
   await capture('empty');
 

@@ -1,12 +1,11 @@
-import { failNextListLoad } from '../support/fail-next-list-load';
-
 export async function runTour(context) {
   const { t, capture, pressButton, pressRadio, fillField, findControl, setScenario } = context;
   const openSheet = () => pressButton(t('calculator.saveToReport'));
 
-  await failNextListLoad(context.page);
+  await setScenario({ fileListFailure: true });
   await openSheet();
   await capture('load-failed');
+  await setScenario({ fileListFailure: false });
   await pressButton(t('common.retry'));
   await capture('no-reports');
 
