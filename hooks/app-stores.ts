@@ -16,7 +16,7 @@ import {
 } from '@/lib/preferences/schemas';
 import { createReportRepository, type ReportRepository } from '@/lib/reports/report-repository';
 import type { Services } from '@/lib/services';
-import { createTaskQueue } from '@/lib/storage/task-queue';
+import { createTaskQueue, type TaskQueue } from '@/lib/storage/task-queue';
 
 import {
   loadPersistedStore,
@@ -29,6 +29,8 @@ export interface AppStores {
   /** Holds the one write queue. */
   persistence: PersistenceContext;
   reportRepository: ReportRepository;
+  /** Orders the PDF print jobs of all screens. */
+  enqueuePrint: TaskQueue;
   /** The latest failure to load or save one of the stores below. */
   storageStatus: StoreApi<{ failure?: StorageFailure }>;
   preferences: PersistedStore<Preferences>;
@@ -76,6 +78,7 @@ export async function loadAppStores({ keyValueStore, fileStore }: Services): Pro
   return {
     persistence,
     reportRepository,
+    enqueuePrint: createTaskQueue(),
     storageStatus,
     preferences,
     processDefaults,

@@ -1,12 +1,12 @@
 import { useLocales } from 'expo-localization';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { exportReportCsv, exportReportPdf } from '@/lib/export/export-report';
 import type { Report } from '@/lib/reports/schemas';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
 
+import { useAppStores } from './use-app-stores';
 import { useFormatter } from './use-formatter';
 import { useServices } from './use-services';
 import { useShowToast } from './use-toast';
@@ -20,28 +20,29 @@ interface ReportExport {
   start(format: ExportFormat): void;
 }
 
+/** Leaving the screen cancels a PDF export. */
 export function useReportExport(report: Report): ReportExport {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const services = useServices();
+  const { enqueuePrint } = useAppStores();
   const showToast = useShowToast();
   const [{ regionCode }] = useLocales();
   const [job, setJob] = useState<ReportExport['job']>();
-  // A second tap can arrive before `job` has been rendered.
-  const isLocked = useRef(false);
+  // Also the lock: a second tap can arrive before `job` has been rendered.
+  const controllerRef = useRef<AbortController>(undefined);
 
-  // Another report's screen could start a second print job, and concurrent jobs never finish.
-  usePreventRemove(job?.format === 'pdf' && job.progress < 1, () =>
-    showToast({ tone: 'info', message: t('exportReport.inProgress') }),
-  );
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function exportReport(format: ExportFormat): Promise<void> {
+  async function exportReport(format: ExportFormat, signal: AbortSignal): Promise<void> {
     const request = { services, report, t, formatter };
     if (format === 'csv') return exportReportCsv(request);
 
     const { missingPhotoCount: count } = await exportReportPdf({
       ...request,
       regionCode,
+      enqueuePrint,
+      signal,
       onProgress: (progress) => setJob({ format, progress }),
     });
     if (count > 0)
@@ -49,16 +50,18 @@ export function useReportExport(report: Report): ReportExport {
   }
 
   function start(format: ExportFormat): void {
-    if (isLocked.current) return;
-    isLocked.current = true;
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
     setJob({ format, progress: 0 });
-    void exportReport(format)
+    void exportReport(format, signal)
       .catch((error: unknown) => {
+        if (signal.aborted) return;
         const cause = error instanceof DiskFullError ? 'diskFull' : 'failed';
         showToast({ tone: 'error', message: t(`exportReport.${cause}`) });
       })
       .finally(() => {
-        isLocked.current = false;
+        controllerRef.current = undefined;
         setJob(undefined);
       });
   }

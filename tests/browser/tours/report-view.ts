@@ -71,7 +71,6 @@ export async function runTour(context) {
   await capture('export-failed');
   await setScenario({ exportFailure: false, exportHang: true });
   await pressButton(t('exportReport.pdf'));
-  await pressButton(t('common.back'));
   await capture('exporting');
 
   await restart(getRoute(99));

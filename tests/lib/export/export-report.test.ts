@@ -2,6 +2,7 @@ import { createFakeDocumentExporter } from '@/dev/fakes/fake-document-exporter';
 import { createMemoryFileStore } from '@/dev/fakes/memory-file-store';
 import { exportReportCsv, exportReportPdf } from '@/lib/export/export-report';
 import { getPhotoPath } from '@/lib/reports/photo-path';
+import { createTaskQueue } from '@/lib/storage/task-queue';
 import { createTestFormatter } from '@/tests/support/create-test-formatter';
 import { buildOrdinaryReport } from '@/tests/support/export-reports';
 
@@ -14,7 +15,13 @@ function setUpExport(scenario = {}) {
     jpegEncoder: { encodeBase64: jest.fn(async () => 'AAAA') },
     documentExporter: createFakeDocumentExporter(scenario, (file) => sharedFiles.push(file)),
   };
-  const request = { ...createTestFormatter(), services, report, regionCode: 'DE' };
+  const request = {
+    ...createTestFormatter(),
+    services,
+    report,
+    regionCode: 'DE',
+    enqueuePrint: createTaskQueue(),
+  };
   return { request, services, files, sharedFiles };
 }
 
