@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp, restartApp } from '@/tests/support/render-app';
+import { renderWithReports } from '@/tests/support/render-with-reports';
+import { buildPass } from '@/tests/support/report-builders';
 import { fillFields, getField, pressButton, replaceText } from '@/tests/support/user-actions';
 
 const ROUTE = '/settings/default-factors';
@@ -14,6 +16,31 @@ test('a default k applies to the Calculator after a restart', async () => {
   await fillFields(restarted.user, { Current: '200', Voltage: '25', 'Travel speed': '300' });
 
   expect(screen.getByTestId('heat-input-value')).toHaveTextContent('0.70');
+});
+
+describe('with a pass of 0.80 kJ/mm that was saved before the default k changed', () => {
+  async function openReportAfterChange() {
+    const { user, services, reports } = await renderWithReports([{ passes: [buildPass()] }], {
+      route: ROUTE,
+    });
+    await replaceText(user, FIELD_LABEL, '0.5');
+    return (await restartApp(services, { route: `/report/${reports[0].id}` })).user;
+  }
+
+  test('the report shows its result unchanged', async () => {
+    await openReportAfterChange();
+
+    expect(screen.getByTestId('pass-row')).toHaveTextContent(/0\.80kJ\/mm/);
+  });
+
+  test('the pass editor calculates with its own k', async () => {
+    const user = await openReportAfterChange();
+
+    await pressButton(user, 'Edit');
+    await pressButton(user, 'Pass 1');
+
+    expect(screen.getByTestId('heat-input-value')).toHaveTextContent('0.80');
+  });
 });
 
 test('a valid k is stored before the field loses the focus', async () => {
