@@ -11,7 +11,6 @@ import {
 } from '@/lib/calculator/pass-conversion';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { formatResult } from '@/lib/i18n/pass-text';
-import { formatSaveFailure } from '@/lib/i18n/save-failure-text';
 import { savePass, undoSavePass, type PassDestination } from '@/lib/reports/save-pass';
 import type { Pass, Report } from '@/lib/reports/schemas';
 import type { Calculation } from '@/lib/welding/calculation';
@@ -19,6 +18,7 @@ import type { Calculation } from '@/lib/welding/calculation';
 import { useAppStores } from './use-app-stores';
 import { useCalculatorStore } from './use-calculator-draft';
 import { useFormatter } from './use-formatter';
+import { useShowSaveFailure } from './use-show-save-failure';
 import { useShowToast } from './use-toast';
 
 interface PassSaver {
@@ -32,6 +32,7 @@ export function useSavePass(calculation: Calculation, onSaved: () => void): Pass
   const { t } = useTranslation();
   const formatter = useFormatter();
   const showToast = useShowToast();
+  const showSaveFailure = useShowSaveFailure();
   const store = useCalculatorStore();
   const { reportRepository } = useAppStores();
   const [isSaving, setIsSaving] = useState(false);
@@ -68,7 +69,7 @@ export function useSavePass(calculation: Calculation, onSaved: () => void): Pass
     if (result.status !== 'saved') {
       isLocked.current = false;
       setIsSaving(false);
-      showToast({ tone: 'error', message: formatSaveFailure(result, t) });
+      showSaveFailure(result);
       return;
     }
 

@@ -1,16 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DeleteReportCard } from '@/components/reports/delete-report-card';
 import { DeleteReportDialog } from '@/components/reports/delete-report-dialog';
-import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
 import type { ReportSession } from '@/hooks/editor-sessions';
 import { SPACING } from '@/lib/theme/metrics';
 
 export function DeleteReportRow({ session }: { session: ReportSession }): ReactElement {
-  const { t } = useTranslation();
   const router = useRouter();
   const [isAsking, setIsAsking] = useState(false);
   const { reportId, fields } = session.original;
@@ -22,14 +19,7 @@ export function DeleteReportRow({ session }: { session: ReportSession }): ReactE
 
   return (
     <View style={styles.container}>
-      <Card content="rows">
-        <ListRow
-          label={t('deleteReport.action')}
-          icon="trash-outline"
-          kind="danger"
-          onPress={() => setIsAsking(true)}
-        />
-      </Card>
+      <DeleteReportCard onPress={() => setIsAsking(true)} />
       <DeleteReportDialog
         report={{ id: reportId, title: fields.title }}
         isOpen={isAsking}

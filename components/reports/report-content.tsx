@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { CardSegment } from '@/components/ui/card-segment';
-import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
@@ -14,6 +13,7 @@ import { calculatePassStatistics } from '@/lib/reports/pass-statistics';
 import type { Report } from '@/lib/reports/schemas';
 import { SPACING } from '@/lib/theme/metrics';
 
+import { DeleteReportCard } from './delete-report-card';
 import { PassRow } from './pass-row';
 import { ReportHeading } from './report-heading';
 import { ReportPhotos } from './report-photos';
@@ -59,14 +59,7 @@ export function ReportContent({
 
   const footer = (
     <View style={styles.footer}>
-      <Card content="rows">
-        <ListRow
-          label={t('deleteReport.action')}
-          icon="trash-outline"
-          kind="danger"
-          onPress={onDelete}
-        />
-      </Card>
+      <DeleteReportCard onPress={onDelete} />
     </View>
   );
 
