@@ -2,8 +2,8 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 
-import { loadLanguageResources } from './language-resources';
 import type { Language } from './languages';
+import { loadCatalogue } from './load-catalogue';
 import type catalogue from './locales/en.json';
 
 declare module 'i18next' {
@@ -21,8 +21,8 @@ export function createI18n(language: Language): I18n {
     fallbackLng: 'en',
     initAsync: false,
     resources: {
-      en: { translation: loadLanguageResources('en').catalogue },
-      [language]: { translation: loadLanguageResources(language).catalogue },
+      en: { translation: loadCatalogue('en') },
+      [language]: { translation: loadCatalogue(language) },
     },
     // React renders text as text, and the HTML export escapes every string itself.
     interpolation: { escapeValue: false },

@@ -13,7 +13,7 @@ import type { Calculation } from '@/lib/welding/calculation';
 import type { Target } from '@/lib/welding/target';
 import { roundHeatInput, roundTargetLimits } from '@/lib/welding/verdict-precision';
 
-import { loadLanguageResources } from './language-resources';
+import { createDateLocale } from './date-locale';
 import { LANGUAGE_DEFINITIONS, type Language } from './languages';
 import { parseIsoDate } from './local-date';
 
@@ -51,6 +51,7 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
   const { language, decimals } = options;
   const { decimalSeparator } = LANGUAGE_DEFINITIONS[language];
   const units = getDisplayUnits(options);
+  const dateLocale = createDateLocale(language);
   // Labels are looked up once, because a 200-pass export needs thousands of them.
   const unitLabels = new Map<Unit, string>();
 
@@ -93,8 +94,6 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
     formatArcEnergy: (calculation) =>
       formatHeatInput(calculation.arcEnergyKjMm, calculation.k === 1 ? calculation : {}),
     formatDate: (isoText, style) =>
-      formatWithPattern(parseIsoDate(isoText), t(`datePatterns.${style}`), {
-        locale: loadLanguageResources(language).dateLocale,
-      }),
+      formatWithPattern(parseIsoDate(isoText), t(`datePatterns.${style}`), { locale: dateLocale }),
   };
 }

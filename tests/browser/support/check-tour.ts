@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { loadLanguageResources } from '@/lib/i18n/language-resources';
+import { loadCatalogue } from '@/lib/i18n/load-catalogue';
 
 import { findTextFaults } from './find-text-faults';
 import { runTour } from './run-tour';
@@ -10,7 +10,7 @@ const LAYOUT_DELAY_MS = 120;
 
 /** Returns the text faults of every state at every viewport, the console messages and the foreign requests. */
 export async function checkTour(tourName, language, viewports) {
-  const appText = JSON.stringify(loadLanguageResources(language).catalogue);
+  const appText = JSON.stringify(loadCatalogue(language));
   const faults = [];
   const { errors, warnings, requestUrls, origin } = await runTour(tourName, {
     language,

@@ -1,6 +1,6 @@
 import { createI18n } from '@/lib/i18n/create-i18n';
-import { loadLanguageResources } from '@/lib/i18n/language-resources';
 import { LANGUAGES } from '@/lib/i18n/languages';
+import { loadCatalogue } from '@/lib/i18n/load-catalogue';
 
 import { createTestFormatter } from '../../support/create-test-formatter';
 
@@ -12,7 +12,7 @@ function flattenEntries(value, path = []) {
 }
 
 function getTexts(language) {
-  return new Map(flattenEntries(loadLanguageResources(language).catalogue));
+  return new Map(flattenEntries(loadCatalogue(language)));
 }
 
 function getPlaceholders(text) {
