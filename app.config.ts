@@ -57,7 +57,6 @@ const config: ExpoConfig = {
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, getLocalizedPrompts(language)]),
   ),
-  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
