@@ -4,19 +4,23 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { useDraftEvaluation } from '@/hooks/use-calculator-draft';
+import { useCalculatorDraft, useCalculatorStore, useDraftK } from '@/hooks/use-calculator-draft';
+import { evaluateDraft } from '@/lib/calculator/evaluate-draft';
 import type { Calculation } from '@/lib/welding/calculation';
 
 import { SavePassForm } from './save-pass-form';
 
 export function SaveToReportButton(): ReactElement {
   const { t } = useTranslation();
-  const evaluation = useDraftEvaluation();
+  const store = useCalculatorStore();
+  const k = useDraftK();
+  const isValid = useCalculatorDraft((draft) => evaluateDraft(draft, k).status === 'valid');
   const [isOpen, setIsOpen] = useState(false);
   // A copy, because a save clears the time while the sheet is still fading out.
   const [request, setRequest] = useState<{ key: number; calculation: Calculation }>();
 
   function openSheet(): void {
+    const evaluation = evaluateDraft(store.getState(), k);
     if (evaluation.status !== 'valid') return;
     Keyboard.dismiss();
     setRequest({ key: (request?.key ?? 0) + 1, calculation: evaluation.calculation });
@@ -31,7 +35,7 @@ export function SaveToReportButton(): ReactElement {
         label={t('calculator.saveToReport')}
         icon="add"
         grow={1}
-        isDisabled={evaluation.status !== 'valid'}
+        isDisabled={!isValid}
         onPress={openSheet}
       />
       <Sheet title={t('calculator.saveToReport')} isOpen={isOpen} onClose={closeSheet}>

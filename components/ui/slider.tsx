@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import { useColors } from '@/hooks/use-colors';
 import { MIN_TOUCH_SIZE, SPACING, TRANSITION_DURATION_MS } from '@/lib/theme/metrics';
@@ -24,6 +29,11 @@ interface SliderProps {
   onChangeEnd(): void;
 }
 
+interface GestureAreaProps extends Pick<SliderProps, 'label' | 'onSlide' | 'onChangeEnd'> {
+  width: number;
+  thumbScale: SharedValue<number>;
+}
+
 const THUMB_WIDTH = 16;
 const TRACK_INSET = SPACING.md;
 const ACTIVE_THUMB_SCALE = 1.2;
@@ -33,21 +43,14 @@ const DIRECTION_THRESHOLD = 8;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export function Slider({
+/** Has no children, because each render of a `GestureDetector` updates its native handlers. */
+function GestureArea({
   label,
-  value,
-  valueText,
-  scale,
-  zone,
+  width,
+  thumbScale,
   onSlide,
-  onStep,
   onChangeEnd,
-}: SliderProps): ReactElement {
-  const colors = useColors();
-  const [width, setWidth] = useState(0);
-  const thumbScale = useSharedValue(1);
-  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ scale: thumbScale.get() }] }));
-
+}: GestureAreaProps): ReactElement {
   function slideTo({ x }: { x: number }): void {
     onSlide(getRangeFraction(x, { min: TRACK_INSET, max: width - TRACK_INSET }));
   }
@@ -74,39 +77,66 @@ export function Slider({
       onChangeEnd();
     });
 
-  const fraction = getRangeFraction(value ?? scale.min, scale);
   return (
     <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
-        aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          onStep(nativeEvent.actionName === 'increment' ? 1 : -1);
-          onChangeEnd();
-        }}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.touchArea}
-      >
-        <View style={styles.trackArea}>
-          <Track scale={scale} zone={zone} color="controlBackground" />
-          <View style={[styles.thumbAnchor, { left: `${fraction * 100}%` }]}>
-            <Animated.View
-              style={[
-                styles.thumb,
-                {
-                  backgroundColor: value === undefined ? colors.inputBorder : colors.accent,
-                  borderColor: colors.surface,
-                },
-                thumbStyle,
-              ]}
-            />
-          </View>
+      <View style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+}
+
+export function Slider({
+  label,
+  value,
+  valueText,
+  scale,
+  zone,
+  onSlide,
+  onStep,
+  onChangeEnd,
+}: SliderProps): ReactElement {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const thumbScale = useSharedValue(1);
+  const thumbStyle = useAnimatedStyle(() => ({ transform: [{ scale: thumbScale.get() }] }));
+
+  const fraction = getRangeFraction(value ?? scale.min, scale);
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={valueText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) => {
+        onStep(nativeEvent.actionName === 'increment' ? 1 : -1);
+        onChangeEnd();
+      }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.touchArea}
+    >
+      <View style={styles.trackArea}>
+        <Track scale={scale} zone={zone} color="controlBackground" />
+        <View style={[styles.thumbAnchor, { left: `${fraction * 100}%` }]}>
+          <Animated.View
+            style={[
+              styles.thumb,
+              {
+                backgroundColor: value === undefined ? colors.inputBorder : colors.accent,
+                borderColor: colors.surface,
+              },
+              thumbStyle,
+            ]}
+          />
         </View>
       </View>
-    </GestureDetector>
+      <GestureArea
+        label={label}
+        width={width}
+        thumbScale={thumbScale}
+        onSlide={onSlide}
+        onChangeEnd={onChangeEnd}
+      />
+    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import { isWithinRange, type Range } from '@/lib/units/range';
 import { createCalculation, type Calculation } from '@/lib/welding/calculation';
 import { calculateSpeedMmMin, getAppliedK, getSpeedMmMin } from '@/lib/welding/heat-input';
 import { getInputRange, INPUT_RANGES, type Parameter } from '@/lib/welding/parameters';
-import { MODE_PARAMETERS, readingsSchema, type Readings } from '@/lib/welding/readings';
+import { MODE_PARAMETERS, type Readings } from '@/lib/welding/readings';
 import { solveSpan } from '@/lib/welding/solver';
 import { hasTarget } from '@/lib/welding/target';
 
@@ -14,12 +14,31 @@ export type DraftEvaluation =
   | { status: 'invalid' | 'missing'; parameter: Parameter }
   | { status: 'speedOutOfRange' };
 
-/** Returns the readings of the selected mode, if all are valid. The schema drops the others. */
-function parseReadings(
+/** Returns the readings of the selected mode, if all are valid. Every input range excludes 0. */
+function getReadings(
   { speedMode, lengthSource }: CalculatorDraft,
   entries: CalculatorDraft['entries'],
 ): Readings | undefined {
-  return readingsSchema.safeParse({ speedMode, lengthSource, ...entries }).data;
+  const currentA = getValidValue(entries.currentA, INPUT_RANGES.current);
+  const voltageV = getValidValue(entries.voltageV, INPUT_RANGES.voltage);
+  const lengthMm = getValidValue(entries.lengthMm, INPUT_RANGES.length);
+  switch (speedMode) {
+    case 'speed': {
+      const speedMmMin = getValidValue(entries.speedMmMin, INPUT_RANGES.speed);
+      if (!currentA || !voltageV || !speedMmMin) return undefined;
+      return { speedMode, currentA, voltageV, speedMmMin };
+    }
+    case 'lengthTime': {
+      const timeS = getValidValue(entries.timeS, INPUT_RANGES.time);
+      if (!currentA || !voltageV || !lengthMm || !timeS) return undefined;
+      return { speedMode, currentA, voltageV, lengthMm, lengthSource, timeS };
+    }
+    case 'energy': {
+      const energyKj = getValidValue(entries.energyKj, INPUT_RANGES.energy);
+      if (!lengthMm || !energyKj) return undefined;
+      return { speedMode, lengthMm, lengthSource, energyKj };
+    }
+  }
 }
 
 /** `k` is the process factor; it is not applied if the draft's basis is `withoutK`. */
@@ -36,7 +55,7 @@ export function evaluateDraft(draft: CalculatorDraft, k: number): DraftEvaluatio
   if (missingParameter) return { status: 'missing', parameter: missingParameter };
 
   // With every field valid, only the derived speed can still be out of range.
-  const readings = parseReadings(draft, entries);
+  const readings = getReadings(draft, entries);
   if (!readings || !hasValidSpeed(readings)) return { status: 'speedOutOfRange' };
 
   const inputs = { process, readings, heatInputBasis, k, ...getDraftTarget(draft) };
@@ -61,7 +80,7 @@ export function getOnTargetSpan(
   const target = getDraftTarget(draft);
   if (!hasTarget(target)) return undefined;
 
-  const readings = parseReadings(draft, {
+  const readings = getReadings(draft, {
     ...draft.entries,
     [parameter]: getInputRange(parameter).min,
   });
