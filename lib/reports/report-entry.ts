@@ -31,10 +31,12 @@ function hasListProperties(entry: Partial<ReportEntry> | null): boolean {
 }
 
 /**
- * Checks only what lists use, because an object schema more than doubles the first load's time on
- * an interpreter. Opening a report validates its entry against the full report schema.
+ * Checks only what lists use, because a schema for each entry more than doubles the first load's
+ * time on an interpreter. Opening a report validates its entry against the full report schema.
  */
-export const reportEntrySchema = z.custom<ReportEntry>(hasListProperties);
+export const reportEntriesSchema = z.custom<ReportEntry[]>(
+  (value) => Array.isArray(value) && value.every(hasListProperties),
+);
 
 export function createReportEntry({ passes, photos, ...header }: Report): ReportEntry {
   return {

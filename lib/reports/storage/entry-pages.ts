@@ -1,17 +1,13 @@
-import { z } from 'zod/v3';
-
 import type { KeyValueStore } from '@/lib/services';
 import type { StoredValue } from '@/lib/storage/stored-value';
 
-import { reportEntrySchema, type ReportEntry } from '../report-entry';
+import { reportEntriesSchema, type ReportEntry } from '../report-entry';
 import { MAX_REPORT_COUNT } from '../schemas';
 import { createUnqueuedValue, runRecoverableWrite } from './writes';
 
 /** An entry takes at most 36 kB, and Android cannot read back a value over 1 MB. */
 const PAGE_SIZE = 25;
 const MAX_PAGE_COUNT = MAX_REPORT_COUNT / PAGE_SIZE;
-
-const pageSchema = z.array(reportEntrySchema);
 
 interface Page {
   storedValue: StoredValue<ReportEntry[]>;
@@ -36,7 +32,7 @@ export function createEntryPages(keyValueStore: KeyValueStore): EntryPages {
 
   function appendPage(): Page {
     const key = pages.length === 0 ? 'reports' : `reports:${pages.length}`;
-    const storedValue = createUnqueuedValue(keyValueStore, key, pageSchema);
+    const storedValue = createUnqueuedValue(keyValueStore, key, reportEntriesSchema);
     const page = { storedValue, entries: new Map<string, ReportEntry>() };
     pages.push(page);
     return page;
