@@ -34,7 +34,7 @@ async function isPassEditPending(
  * Starts a session for each stored draft. Without one, it reads two keys and no report data.
  * An unreadable draft is set aside, so that it is reported once. Rejects if storage fails.
  */
-export async function restoreEditorSessions(
+async function startStoredSessions(
   sessions: EditorSessions,
   repository: ReportRepository,
 ): Promise<void> {
@@ -58,4 +58,31 @@ export async function restoreEditorSessions(
     sessions.state.setState({ pendingRestoration: { hasUnreadableDraft } });
   }
   if (storedPass && !isPassPending) await sessions.storedPassEdit.save(null);
+}
+
+function waitUntilListLoaded(repository: ReportRepository): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = repository.subscribe(() => {
+      if (repository.getListState().status !== 'loaded') return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+/**
+ * Restores the stored drafts. If the reports fail to load, it tries again once they have loaded,
+ * because the next editor would overwrite a draft that has no session.
+ */
+export async function restoreEditorSessions(
+  sessions: EditorSessions,
+  repository: ReportRepository,
+): Promise<void> {
+  try {
+    await startStoredSessions(sessions, repository);
+  } catch (error) {
+    if (repository.getListState().status !== 'failed') throw error;
+    await waitUntilListLoaded(repository);
+    await startStoredSessions(sessions, repository);
+  }
 }

@@ -97,6 +97,19 @@ test('after a double tap on "New report" the draft is still stored', async () =>
   expect(getField('Title')).toHaveDisplayValue('Boom');
 });
 
+test('a draft whose report fails to load at start-up reopens after a retry', async () => {
+  const { user, services } = await openNewReport();
+  await replaceText(user, 'Title', 'Boom');
+  await waitForAutosave();
+  services.scenario.fileListFailure = true;
+  const restarted = await restartApp(services, { route: '/reports' });
+  services.scenario.fileListFailure = false;
+
+  await pressButton(restarted.user, 'Try again');
+
+  expect(getField('Title')).toHaveDisplayValue('Boom');
+});
+
 test('leaving a restored draft asks first', async () => {
   const { user, services } = await openEditor();
   await replaceText(user, 'Title', 'Other');
