@@ -11,5 +11,7 @@ function isCompiledSource(fileName) {
 // override `experimentalImportSupport: false` in metro.config.js.
 module.exports = (api) => ({
   presets: ['babel-preset-expo'],
-  plugins: api.env('test') ? [] : [['babel-plugin-react-compiler', { sources: isCompiledSource }]],
+  plugins: api.env('test')
+    ? []
+    : [[require.resolve('babel-plugin-react-compiler'), { sources: isCompiledSource }]],
 });
