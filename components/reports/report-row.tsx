@@ -40,8 +40,7 @@ export function ReportRow({ entry, onDelete }: ReportRowProps): ReactElement {
   ]);
 
   return (
-    // Without the key, a recycled row would keep the open state of another report.
-    <SwipeToDelete key={entry.id} onDelete={requestDeletion}>
+    <SwipeToDelete recyclingKey={entry.id} onDelete={requestDeletion}>
       {(isSwiped) => (
         <Touchable
           disabled={isSwiped}

@@ -40,6 +40,10 @@ export function ReportsScreen(): ReactElement {
     />
   );
 
+  function requestDeletion(entry: ReportEntry): void {
+    setDeletion({ entry, isOpen: true });
+  }
+
   function renderContent(): ReactElement {
     if (list.status === 'loading') return <LoadingState />;
     if (list.status === 'failed') {
@@ -51,7 +55,7 @@ export function ReportsScreen(): ReactElement {
           entries={list.entries}
           query={deferredQuery}
           header={notice}
-          onDelete={(entry) => setDeletion({ entry, isOpen: true })}
+          onDelete={requestDeletion}
         />
       );
     }

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
@@ -12,16 +13,27 @@ import { useColors } from '@/hooks/use-colors';
 import { SPACING } from '@/lib/theme/metrics';
 
 interface SwipeToDeleteProps {
+  /** Identifies the row's item. The row closes when a list recycles it for another item. */
+  recyclingKey: string;
   onDelete(): void;
   /** The row must ignore presses while `isSwiped`, or releasing a swipe could count as one. */
   children(isSwiped: boolean): ReactNode;
 }
 
 /** The button is hidden from screen readers; `children` must offer the same accessibility action. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({
+  recyclingKey,
+  onDelete,
+  children,
+}: SwipeToDeleteProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const [isSwiped, setIsSwiped] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [recyclingKey]);
+
+  useLayoutEffect(() => {
+    swipeableRef.current?.reset();
+  }, [recyclingKey]);
 
   function renderAction(swipeable: SwipeableMethods): ReactElement {
     return (
@@ -46,6 +58,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 
   return (
     <ReanimatedSwipeable
+      ref={swipeableRef}
       testID="swipe-row"
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}

@@ -63,6 +63,27 @@ test('opens a report after its swipe was cancelled', async () => {
   expect(await page.getByTestId('max-heat-input').textContent()).toBe('1.12');
 });
 
+test('a swiped row is closed when it is recycled for another report', async () => {
+  preview = await openPreview({ route: '/reports', query: { reportCount: 100 } });
+  const { page } = preview;
+  const rows = page.getByTestId('report-row');
+  const closedX = (await rows.first().boundingBox()).x;
+  const title = await rows.first().getAttribute('aria-label');
+  await swipeReportRow(page, title, 'Delete');
+
+  await page.getByRole('searchbox').fill(title.startsWith('Pipe') ? 'crane' : 'pipe');
+  await page.getByText(title, { exact: true }).waitFor({ state: 'detached' });
+
+  await page.waitForFunction(
+    (x) =>
+      [...document.querySelectorAll('[data-testid="report-row"]')].every(
+        (row) => row.getBoundingClientRect().x === x,
+      ),
+    closedX,
+  );
+  expect(await rows.and(page.locator('[aria-disabled="true"]')).count()).toBe(0);
+});
+
 test('mounts few rows of a list of 1,000 reports', async () => {
   preview = await openPreview({ route: '/reports', query: { reportCount: 1000 } });
   const rows = preview.page.getByTestId('report-row');
