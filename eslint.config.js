@@ -74,7 +74,7 @@ module.exports = defineConfig([
   },
   {
     // `require` defers the evaluation of a catalogue until its language is selected.
-    files: ['lib/i18n/language-resources.ts', 'tests/**'],
+    files: ['lib/i18n/load-catalogue.ts', 'tests/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useColors } from '@/hooks/use-colors';
@@ -20,6 +20,11 @@ interface FieldFrameProps {
 
 const MIN_FIELD_WIDTH = 125;
 
+/** The height of the taller label in a pair, which keeps both inputs level if one label wraps. */
+const LabelHeightContext = createContext<
+  { minHeight: number; report(height: number): void } | undefined
+>(undefined);
+
 /** The filled box, label and error of a form field. The input inside carries the accessible name. */
 export function FieldFrame({
   label,
@@ -30,6 +35,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const colors = useColors();
+  const labelHeight = use(LabelHeightContext);
   const focusColor = isFocused ? colors.accentText : colors.controlBackground;
   const frameStyle = [
     styles.frame,
@@ -40,7 +46,11 @@ export function FieldFrame({
   ];
   const content = (
     <>
-      <View style={styles.labelRow} aria-hidden>
+      <View
+        aria-hidden
+        onLayout={({ nativeEvent }) => labelHeight?.report(nativeEvent.layout.height)}
+        style={[styles.labelRow, { minHeight: labelHeight?.minHeight }]}
+      >
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
@@ -71,11 +81,15 @@ export function FieldFrame({
 /** Two fields side by side. They stack when the screen is narrow for the text size. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const [minHeight, setMinHeight] = useState(0);
+  const report = (height: number): void => setMinHeight((current) => Math.max(current, height));
   const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   return (
     <View style={styles.pair}>
-      <View style={cellStyle}>{children[0]}</View>
-      <View style={cellStyle}>{children[1]}</View>
+      <LabelHeightContext value={{ minHeight, report }}>
+        <View style={cellStyle}>{children[0]}</View>
+        <View style={cellStyle}>{children[1]}</View>
+      </LabelHeightContext>
     </View>
   );
 }

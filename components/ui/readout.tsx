@@ -52,12 +52,12 @@ export function Readout({
 
   if (isCompact) {
     return (
-      <View style={styles.compactRow}>
-        <View style={styles.compactValue}>
-          {caption}
+      <View>
+        {caption}
+        <View style={styles.compactRow}>
           {number}
+          {status}
         </View>
-        {status}
       </View>
     );
   }
@@ -95,5 +95,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  compactValue: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

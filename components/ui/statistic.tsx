@@ -32,7 +32,11 @@ export function Statistic({
         {label}
       </Text>
       <View style={styles.valueRow}>
-        <Text variant="statistic" color={isHighlighted ? 'accentText' : 'text'} testID={testID}>
+        <Text
+          variant={/[\d–]/.test(value) ? 'statistic' : 'statisticWord'}
+          color={isHighlighted ? 'accentText' : 'text'}
+          testID={testID}
+        >
           {value}
         </Text>
         {unit && (

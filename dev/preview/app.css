@@ -83,3 +83,10 @@ body:has(.camera-display) .system-bars {
 #root {
   overflow: clip;
 }
+
+/* The numeric font has no Cyrillic. A phone falls back to its system font, a browser to a serif. */
+@font-face {
+  font-family: BarlowSemiCondensed_600SemiBold;
+  src: local('Roboto Medium'), local('Arial Bold'), local('Liberation Sans Bold');
+  unicode-range: U+400-4FF;
+}

@@ -12,7 +12,12 @@ import {
 type BackupOutcome = BackupResult | IoFailure | { status: 'noReports'; unreadableCount: number };
 
 function listCounts(
-  { reportCount = 0, unreadableCount = 0, missingPhotoCount = 0 }: Partial<BackupSummary>,
+  {
+    reportCount = 0,
+    unreadableCount = 0,
+    olderRevisionCount = 0,
+    missingPhotoCount = 0,
+  }: Partial<BackupSummary>,
   t: TFunction,
 ): TransferCount[] {
   return omitZeroCounts([
@@ -23,6 +28,7 @@ function listCounts(
       count: unreadableCount,
       isProblem: true,
     },
+    { label: t('backup.olderRevision'), count: olderRevisionCount, isProblem: true },
     {
       label: t('transfer.missingPhotos'),
       hint: t('backup.missingPhotosHint'),

@@ -47,6 +47,16 @@ interface FormatterOptions extends UnitPreferences {
   decimals: number;
 }
 
+/** A line can break after a slash that precedes a non-ASCII letter, as in "кДж/мм". */
+function preventLineBreak(unitLabel: string): string {
+  return unitLabel.replace(/\/(?=[^ -~])/, '/\u2060');
+}
+
+/** Month names are lower case in most languages, but a heading starts with a capital. */
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function createFormatter(t: TFunction, options: FormatterOptions): Formatter {
   const { language, decimals } = options;
   const { decimalSeparator } = LANGUAGE_DEFINITIONS[language];
@@ -85,7 +95,8 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
     getUnitLabel,
     formatNumber,
     formatTarget,
-    appendUnit: (text, quantity) => `${text}\u00a0${getUnitLabel(quantity)}`.trimEnd(),
+    appendUnit: (text, quantity) =>
+      `${text}\u00a0${preventLineBreak(getUnitLabel(quantity))}`.trimEnd(),
     formatReading: (quantity, siValue, mode) =>
       formatNumber(roundReading(siValue, units[quantity], mode)),
     formatComputedValue: (quantity, siValue, mode) =>
@@ -94,6 +105,10 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
     formatArcEnergy: (calculation) =>
       formatHeatInput(calculation.arcEnergyKjMm, calculation.k === 1 ? calculation : {}),
     formatDate: (isoText, style) =>
-      formatWithPattern(parseIsoDate(isoText), t(`datePatterns.${style}`), { locale: dateLocale }),
+      capitalizeText(
+        formatWithPattern(parseIsoDate(isoText), t(`datePatterns.${style}`), {
+          locale: dateLocale,
+        }),
+      ),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.number().int().positive(), data: z.unknown() });
 

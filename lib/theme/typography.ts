@@ -26,6 +26,8 @@ export const TEXT_STYLES = {
   result: { ...NUMERIC_STYLE, fontSize: 64, lineHeight: 68 },
   input: { ...NUMERIC_STYLE, fontSize: 28, lineHeight: 34 },
   statistic: { ...NUMERIC_STYLE, fontSize: 20, lineHeight: 24 },
+  /** A word in the position of a statistic; the numeric font has Latin letters only. */
+  statisticWord: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 24 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
@@ -33,11 +35,13 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 /** Text that is already large, or that sits in the tab bar, grows less with the system text size. */
 export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.3,
+  sheetTitle: 1.5,
   small: 1.2,
   timer: 1,
   result: 1.2,
   input: 1.4,
   statistic: 1.6,
+  statisticWord: 1.6,
 };
 
 export const DEFAULT_MAX_FONT_SCALE = 2;

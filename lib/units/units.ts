@@ -3,7 +3,7 @@ export const SPEED_UNITS = ['mm/min', 'cm/min', 'mm/s', 'in/min'] as const;
 export const HEAT_INPUT_UNITS = ['kJ/mm', 'kJ/cm', 'kJ/in'] as const;
 
 export type LengthUnit = (typeof LENGTH_UNITS)[number];
-export type SpeedUnit = (typeof SPEED_UNITS)[number];
+type SpeedUnit = (typeof SPEED_UNITS)[number];
 export type HeatInputUnit = (typeof HEAT_INPUT_UNITS)[number];
 export type Unit =
   | LengthUnit

@@ -24,6 +24,8 @@ export interface BackupSummary {
   reportCount: number;
   /** Stored reports that could not be read, and are not in the backup. */
   unreadableCount: number;
+  /** Reports in the backup that lack their latest save, because it could not be read. */
+  olderRevisionCount: number;
   missingPhotoCount: number;
 }
 
@@ -77,7 +79,7 @@ async function writeBackup(
   const photosDirectory = await directory.createDirectory(PHOTOS_DIRECTORY);
 
   const manifest: Manifest = { createdAt: date.toISOString(), reportIds: [] };
-  const counts = { reportCount: 0, unreadableCount, missingPhotoCount: 0 };
+  const counts = { reportCount: 0, unreadableCount, olderRevisionCount: 0, missingPhotoCount: 0 };
   onProgress?.({ completedCount: 0, totalCount: entries.length });
   for (const [index, { id }] of entries.entries()) {
     const result = await repository.readReport(id);
@@ -89,6 +91,7 @@ async function writeBackup(
       await snapshotsDirectory.writeFile(name, JSON_MIME_TYPE, encodeVersionedJson(report));
       manifest.reportIds.push(id);
       counts.reportCount += 1;
+      if (result.isOlderRevision) counts.olderRevisionCount += 1;
     } else if (result.status !== 'missing') {
       counts.unreadableCount += 1;
     }

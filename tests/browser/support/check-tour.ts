@@ -5,8 +5,19 @@ import { loadCatalogue } from '@/lib/i18n/load-catalogue';
 import { findTextFaults } from './find-text-faults';
 import { runTour } from './run-tour';
 
-/** Lets the app receive the resize event, render, and lay out again after `onLayout`. */
-const LAYOUT_DELAY_MS = 120;
+const POLL_INTERVAL_MS = 120;
+const MAX_POLL_COUNT = 25;
+
+/** A resize takes several renders to settle, so only a fault that persists is returned. */
+async function findPersistentFaults(page, appText) {
+  let faults = [];
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
+    await delay(POLL_INTERVAL_MS);
+    faults = await page.evaluate(findTextFaults, appText);
+    if (faults.length === 0) break;
+  }
+  return faults;
+}
 
 /** Returns the text faults of every state at every viewport, the console messages and the foreign requests. */
 export async function checkTour(tourName, language, viewports) {
@@ -19,8 +30,7 @@ export async function checkTour(tourName, language, viewports) {
     async onState(stateName, page) {
       for (const viewport of viewports) {
         await page.setViewportSize(viewport);
-        await delay(LAYOUT_DELAY_MS);
-        const stateFaults = await page.evaluate(findTextFaults, appText);
+        const stateFaults = await findPersistentFaults(page, appText);
         faults.push(...stateFaults.map((fault) => `${stateName} at ${viewport.width}: ${fault}`));
       }
     },

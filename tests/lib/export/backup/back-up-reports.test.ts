@@ -86,3 +86,11 @@ test('counts an unreadable report and backs up the others', async () => {
 
   expect((await backUp()).summary).toMatchObject({ reportCount: 1, unreadableCount: 1 });
 });
+
+test('counts a report whose latest save is unreadable', async () => {
+  await storage.start().repository.appendPass(report.id, buildPass());
+  storage.files.set(`snapshots/${report.id}.2.json`, '{"version":1');
+  storage.values.clear();
+
+  expect((await backUp()).summary).toMatchObject({ reportCount: 1, olderRevisionCount: 1 });
+});
