@@ -73,12 +73,12 @@ export function PassRow({
           <Text variant="bodyStrong">{title}</Text>
           <View style={styles.result}>
             {band && (
-              <>
+              <View style={styles.verdict}>
                 <Icon name={TONE_STYLES[band].icon} size={17} color={TONE_STYLES[band].color} />
                 <Text variant="label" color={TONE_STYLES[band].color}>
                   {t(`pdf.verdicts.${band}`)}
                 </Text>
-              </>
+              </View>
             )}
             <View style={styles.value}>
               <Text variant="statistic">{result}</Text>
@@ -146,6 +146,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  result: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', gap: 3 },
-  value: { flexDirection: 'row', alignItems: 'baseline', gap: 3, marginLeft: SPACING.xs },
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  verdict: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 3 },
+  value: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
 });

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: SPACING.sm,
+    gap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE,
     alignContent: 'center',
     paddingHorizontal: SPACING.lg,

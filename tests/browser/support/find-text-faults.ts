@@ -24,6 +24,10 @@ export function findTextFaults(appText) {
     return ['auto', 'scroll'].includes(getComputedStyle(element)[`overflow${axis}`]);
   }
 
+  function isSwiped(element) {
+    return new DOMMatrix(getComputedStyle(element).transform).e !== 0;
+  }
+
   function isTruncatable(element) {
     const { textOverflow, webkitLineClamp } = getComputedStyle(element);
     return textOverflow === 'ellipsis' || webkitLineClamp !== 'none';
@@ -38,7 +42,7 @@ export function findTextFaults(appText) {
 
   function isOutsideContainer({ element, rects }) {
     const ancestors = getAncestors(element);
-    if (ancestors.some((ancestor) => isScroller(ancestor, 'X'))) return false;
+    if (ancestors.some((ancestor) => isScroller(ancestor, 'X') || isSwiped(ancestor))) return false;
     const scrollerIndex = ancestors.findIndex((ancestor) => isScroller(ancestor, 'Y'));
     return ancestors.some((ancestor, index) => {
       const box = ancestor.getBoundingClientRect();
