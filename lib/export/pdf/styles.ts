@@ -11,7 +11,7 @@ const MARGIN_BOX_STYLE = `font: 7pt ${FONT_FAMILY}; color: ${colors.textMuted};`
 const DOCUMENT_RULES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
-body { font: 9.5pt/1.35 ${FONT_FAMILY}; color: ${colors.text}; overflow-wrap: anywhere; }
+body { font: 9.5pt/1.35 ${FONT_FAMILY}; color: ${colors.text}; overflow-wrap: anywhere; line-break: strict; }
 h1 { font-size: 20pt; line-height: 1.15; letter-spacing: -0.3pt; }
 h2 { font-size: 10.5pt; padding: 13pt 0 5pt; }
 dt, .label { font-size: 8pt; color: ${colors.textMuted}; }
