@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Divider } from '@/components/ui/divider';
@@ -53,13 +54,18 @@ export function ParameterInputs(): ReactElement {
         onChange={(value) => store.commit((draft) => ({ ...draft, speedMode: value }))}
       />
       <Card content="rows">
-        {MODE_PARAMETERS[speedMode].map((parameter, index) => (
-          <Fragment key={parameter}>
-            {index > 0 && <Divider />}
-            {renderRow(parameter)}
-          </Fragment>
-        ))}
+        <View style={styles.rows}>
+          {MODE_PARAMETERS[speedMode].map((parameter, index) => (
+            <Fragment key={parameter}>
+              {index > 0 && <Divider />}
+              {renderRow(parameter)}
+            </Fragment>
+          ))}
+        </View>
       </Card>
     </>
   );
 }
+
+// Keeps the first field and the last steppers clear of the card's corners.
+const styles = StyleSheet.create({ rows: { paddingTop: 2, paddingBottom: 4 } });

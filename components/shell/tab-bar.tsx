@@ -20,8 +20,31 @@ const TABS = [
 const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+function Tab({ tab: { routeName, key, icon }, isSelected, navigation }: TabProps): ReactElement {
   const { t } = useTranslation();
+  const color = isSelected ? 'accentText' : 'textMuted';
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      label={t(`tabs.${key}`)}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(routeName)}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+      <Text variant="small" color={color} align="center">
+        {t(`tabs.${key}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const colors = useColors();
   const selectedRouteName = state.routes[state.index]?.name;
 
@@ -37,25 +60,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       ]}
     >
       <View accessibilityRole={BAR_ROLE} style={styles.tabs}>
-        {TABS.map(({ routeName, key, icon }) => {
-          const isSelected = routeName === selectedRouteName;
-          const color = isSelected ? 'accentText' : 'textMuted';
-          return (
-            <Touchable
-              key={key}
-              role={TAB_ROLE}
-              label={t(`tabs.${key}`)}
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
-            >
-              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-              <Text variant="small" color={color} align="center">
-                {t(`tabs.${key}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.key}
+            tab={tab}
+            isSelected={tab.routeName === selectedRouteName}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
