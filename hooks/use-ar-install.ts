@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { ArInstallResult } from '@/lib/ar/contract';
 
-import { useOnForeground } from './use-on-foreground';
+import { useAppStateListener } from './use-app-state-listener';
 import { useServices } from './use-services';
 
 type InstallStatus = 'checking' | 'required' | 'installing' | 'failed' | 'installed';
@@ -33,7 +33,7 @@ export function useArInstall(): { status: InstallStatus; startInstall(): void } 
   }, [arCamera]);
 
   // The installer is another activity. ARCore reports its outcome on the next request.
-  useOnForeground(() => {
+  useAppStateListener('foreground', () => {
     if (status === 'installing') requestInstall(false);
   });
 

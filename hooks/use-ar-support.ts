@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { Services } from '@/lib/services';
 
-import { useOnForeground } from './use-on-foreground';
+import { useAppStateListener } from './use-app-state-listener';
 import { useServices } from './use-services';
 
 type ArSupport = 'checking' | 'supported' | 'unsupported' | 'unknown';
@@ -18,7 +18,7 @@ export function useArSupport(): ArSupport {
   const [support, setSupport] = useState<ArSupport>('checking');
 
   useEffect(() => void checkSupport(services).then(setSupport), [services]);
-  useOnForeground(() => {
+  useAppStateListener('foreground', () => {
     if (support !== 'supported') void checkSupport(services).then(setSupport);
   });
   return support;

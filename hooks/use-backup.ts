@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { backUpReports } from '@/lib/export/backup/back-up-reports';
-import { describeBackup } from '@/lib/i18n/backup-notice';
+import { describeBackup } from '@/lib/export/backup/backup-notice';
 
 import { useAppStores } from './use-app-stores';
 import { useSetPreferences } from './use-preferences';

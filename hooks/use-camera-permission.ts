@@ -1,9 +1,17 @@
 import { useEffect, useState } from 'react';
 
-import { useOnForeground } from './use-on-foreground';
+import { useAppStateListener } from './use-app-state-listener';
 import { useServices } from './use-services';
 
 type PermissionStatus = 'checking' | 'requesting' | 'granted' | 'denied';
+
+/** A rejected `request` counts as a denial. */
+function resolveStatus(request: Promise<boolean>): Promise<PermissionStatus> {
+  return request.then(
+    (isGranted) => (isGranted ? 'granted' : 'denied'),
+    () => 'denied',
+  );
+}
 
 /** Prompts for the AR camera's permission on mount, unless it is granted. */
 export function useCameraPermission(): PermissionStatus {
@@ -16,19 +24,13 @@ export function useCameraPermission(): PermissionStatus {
       setStatus('requesting');
       return arMeter.requestPermission();
     }
-    obtainPermission().then(
-      (isGranted) => setStatus(isGranted ? 'granted' : 'denied'),
-      () => setStatus('denied'),
-    );
+    void resolveStatus(obtainPermission()).then(setStatus);
   }, [arCamera, arMeter]);
 
   // This must not prompt: closing Android's prompt is itself a return to the foreground.
-  useOnForeground(() => {
+  useAppStateListener('foreground', () => {
     if (status !== 'denied') return;
-    arCamera.hasPermission().then(
-      (isGranted) => setStatus(isGranted ? 'granted' : 'denied'),
-      () => setStatus('denied'),
-    );
+    void resolveStatus(arCamera.hasPermission()).then(setStatus);
   });
   return status;
 }

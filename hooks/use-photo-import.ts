@@ -2,9 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatImportFailures } from '@/lib/i18n/photo-import-text';
+import type { Progress } from '@/lib/progress';
 import { appendPhoto } from '@/lib/reports/editor-draft-updates';
 import { importPhotos } from '@/lib/reports/photo-import';
+import { formatImportFailures } from '@/lib/reports/photo-import-text';
 import { MAX_PHOTO_COUNT, type Photo } from '@/lib/reports/schemas';
 
 import type { ReportSession } from './editor-sessions';
@@ -17,7 +18,7 @@ export type PhotoSource = 'camera' | 'gallery';
 
 type ImportState =
   | { status: 'idle' | 'picking' }
-  | { status: 'importing'; completedCount: number; totalCount: number }
+  | ({ status: 'importing' } & Progress)
   | { status: 'denied'; source: PhotoSource };
 
 export interface PhotoImport {

@@ -17,7 +17,7 @@ interface ReportExport {
   /** The running export. Its `progress` goes from 0 to 1. */
   job: { format: ExportFormat; progress: number } | undefined;
   /** Does nothing while another export runs. */
-  start(format: ExportFormat): void;
+  startExport(format: ExportFormat): void;
 }
 
 /** Leaving the screen cancels a PDF export. */
@@ -49,7 +49,7 @@ export function useReportExport(report: Report): ReportExport {
       showToast({ tone: 'error', message: t('exportReport.missingPhotos', { count }) });
   }
 
-  function start(format: ExportFormat): void {
+  function startExport(format: ExportFormat): void {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -66,5 +66,5 @@ export function useReportExport(report: Report): ReportExport {
       });
   }
 
-  return { job, start };
+  return { job, startExport };
 }

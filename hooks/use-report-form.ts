@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { playSuccessHaptic } from '@/lib/haptics';
 import type { DraftFields } from '@/lib/reports/editor-draft';
 import { createReportFormSchema, getCaptionError } from '@/lib/reports/editor-validation';
+import { createSaveError } from '@/lib/reports/save-failure';
 
 import type { ReportSession } from './editor-sessions';
 import { useAppStores } from './use-app-stores';
@@ -17,7 +18,7 @@ interface ReportForm {
   control: Control<DraftFields>;
   isSaving: boolean;
   /** Commits the draft and returns to the Reports list, or focuses the first invalid field. */
-  submit(): void;
+  submitReport(): void;
 }
 
 /** Copies every change of a field into the draft of `session`. */
@@ -50,9 +51,7 @@ export function useReportForm(session: ReportSession): ReportForm {
     if (captionError) return showToast({ tone: 'error', message: captionError });
 
     setIsSaving(true);
-    const result = await reportRepository
-      .commitDraft(store.getState())
-      .catch((error: unknown) => ({ status: 'error' as const, error }));
+    const result = await reportRepository.commitDraft(store.getState()).catch(createSaveError);
     if (result.status !== 'saved') {
       setIsSaving(false);
       return showSaveFailure(result);
@@ -63,5 +62,5 @@ export function useReportForm(session: ReportSession): ReportForm {
     router.dismissTo('/reports');
   }
 
-  return { control, isSaving, submit: () => void handleSubmit(commitDraft)() };
+  return { control, isSaving, submitReport: () => void handleSubmit(commitDraft)() };
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
+import { describeRestore } from '@/lib/export/backup/restore-notice';
 import { restoreReports } from '@/lib/export/backup/restore-reports';
-import { describeRestore } from '@/lib/i18n/restore-notice';
 
 import { useAppStores } from './use-app-stores';
 import { useServices } from './use-services';

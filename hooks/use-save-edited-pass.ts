@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { createPass, parsePassDetails } from '@/lib/calculator/pass-conversion';
 import { playSuccessHaptic } from '@/lib/haptics';
 import { upsertPass } from '@/lib/reports/editor-draft-updates';
+import { createSaveError } from '@/lib/reports/save-failure';
 import type { Pass } from '@/lib/reports/schemas';
 import type { Calculation } from '@/lib/welding/calculation';
 
@@ -36,9 +37,7 @@ export function useSaveEditedPass(session: PassSession): EditedPassSaver {
   }
 
   async function appendToReport(pass: Pass): Promise<void> {
-    const result = await reportRepository
-      .appendPass(edit.reportId, pass)
-      .catch((error: unknown) => ({ status: 'error' as const, error }));
+    const result = await reportRepository.appendPass(edit.reportId, pass).catch(createSaveError);
     if (result.status !== 'saved') {
       setIsSaving(false);
       return showSaveFailure(result);

@@ -10,7 +10,8 @@ import {
   restorePerPassValues,
 } from '@/lib/calculator/pass-conversion';
 import { playSuccessHaptic } from '@/lib/haptics';
-import { formatResult } from '@/lib/i18n/pass-text';
+import { formatResult } from '@/lib/reports/pass-text';
+import { createSaveError } from '@/lib/reports/save-failure';
 import { savePass, undoSavePass, type PassDestination } from '@/lib/reports/save-pass';
 import type { Pass, Report } from '@/lib/reports/schemas';
 import type { Calculation } from '@/lib/welding/calculation';
@@ -24,7 +25,7 @@ import { useShowToast } from './use-toast';
 interface PassSaver {
   /** True from the start of a save. Only a failure resets it. */
   isSaving: boolean;
-  save(destination: PassDestination): Promise<void>;
+  saveToDestination(destination: PassDestination): Promise<void>;
 }
 
 /** Saves `calculation` with the draft's details, at most once for the life of the component. */
@@ -50,7 +51,7 @@ export function useSavePass(calculation: Calculation, onSaved: () => void): Pass
     showToast({ tone: 'info', message: t('savePass.undone', { number }) });
   }
 
-  async function save(destination: PassDestination): Promise<void> {
+  async function saveToDestination(destination: PassDestination): Promise<void> {
     if (isLocked.current) return;
     const draft = store.getState();
     const details = parsePassDetails(draft.details);
@@ -63,9 +64,7 @@ export function useSavePass(calculation: Calculation, onSaved: () => void): Pass
     setIsSaving(true);
     const identity = { id: randomUUID(), recordedAt: new Date().toISOString() };
     const pass = createPass(calculation, details, identity);
-    const result = await savePass(reportRepository, pass, destination).catch(
-      (error: unknown) => ({ status: 'error', error }) as const,
-    );
+    const result = await savePass(reportRepository, pass, destination).catch(createSaveError);
     if (result.status !== 'saved') {
       isLocked.current = false;
       setIsSaving(false);
@@ -87,5 +86,5 @@ export function useSavePass(calculation: Calculation, onSaved: () => void): Pass
     });
   }
 
-  return { isSaving, save };
+  return { isSaving, saveToDestination };
 }

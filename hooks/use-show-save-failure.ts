@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatSaveFailure, type SaveFailure } from '@/lib/i18n/save-failure-text';
+import { formatSaveFailure, type SaveFailure } from '@/lib/reports/save-failure';
 
 import { useShowToast } from './use-toast';
 

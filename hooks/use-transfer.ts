@@ -1,17 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { TransferOptions } from '@/lib/export/backup/backup-format';
+import type { IoFailure, TransferNotice } from '@/lib/export/backup/transfer-notice';
 import { playSuccessHaptic } from '@/lib/haptics';
-import type { IoFailure, TransferNotice } from '@/lib/i18n/transfer-notice';
+import type { Progress } from '@/lib/progress';
 import type { ExternalDirectory } from '@/lib/services';
 
 import { useAppStores } from './use-app-stores';
 import { useServices } from './use-services';
-
-export interface Progress {
-  completedCount: number;
-  totalCount: number;
-}
 
 type TransferState =
   | { status: 'idle' | 'picking' }

@@ -6,9 +6,9 @@ import { ResultPanel } from '@/components/ui/result-panel';
 import { Screen } from '@/components/ui/screen';
 import { ProcessSelect } from '@/components/welding/process-select';
 import type { PersistedStore } from '@/hooks/persisted-store';
+import { useAppStateListener } from '@/hooks/use-app-state-listener';
 import { CalculatorStoreContext } from '@/hooks/use-calculator-draft';
 import { useIsShortScreen } from '@/hooks/use-layout';
-import { usePersistOnBackground } from '@/hooks/use-persist-on-background';
 import type { CalculatorDraft } from '@/lib/calculator/draft';
 import { setProcess } from '@/lib/calculator/draft-updates';
 
@@ -41,7 +41,7 @@ export function CalculatorScreen({
   const isShortScreen = useIsShortScreen();
   // The sheets are not inside the card, which collapses when their fields open the keyboard.
   const [openSheet, setOpenSheet] = useState<CalculatorSheet>();
-  usePersistOnBackground(store);
+  useAppStateListener('background', store.persist);
 
   const details = <ResultDetails onOpenSheet={setOpenSheet} />;
   const processSelect = (

@@ -16,7 +16,7 @@ export function DerivedSpeed(): ReactElement | null {
   const speedMmMin = useCalculatorDraft(getDerivedSpeedMmMin);
   if (speedMmMin === undefined) return null;
 
-  const speed = formatter.appendUnit(formatter.formatReading('speed', speedMmMin), 'speed');
+  const speed = formatter.formatReadingWithUnit('speed', speedMmMin);
   return (
     <Text variant="caption" color="textMuted" testID="derived-speed-value">
       {t('calculator.derivedSpeed', { speed })}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { useDraftEvaluation } from '@/hooks/use-calculator-draft';
 import { useFormatter } from '@/hooks/use-formatter';
-import { formatFormula } from '@/lib/i18n/formula-text';
+import { formatFormula } from '@/lib/formulas/formula-text';
 import { SPACING } from '@/lib/theme/metrics';
 
 export function Formula(): ReactElement {

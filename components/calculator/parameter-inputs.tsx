@@ -48,7 +48,7 @@ export function ParameterInputs(): ReactElement {
     <>
       <SegmentedControl
         label={t('calculator.modes.label')}
-        ground="background"
+        parentColor="background"
         options={SPEED_MODES.map((value) => ({ value, label: t(`calculator.modes.${value}`) }))}
         value={speedMode}
         onChange={(value) => store.commit((draft) => ({ ...draft, speedMode: value }))}

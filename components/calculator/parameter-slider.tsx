@@ -38,7 +38,7 @@ export function ParameterSlider({ parameter }: { parameter: Parameter }): ReactE
     store.update((draft) => setEntry(draft, parameter, nextValue));
   }
 
-  function step(direction: StepDirection): void {
+  function stepEntry(direction: StepDirection): void {
     const currentEntry = store.getState().entries[parameter];
     changeValue(
       typeof currentEntry === 'number'
@@ -52,27 +52,23 @@ export function ParameterSlider({ parameter }: { parameter: Parameter }): ReactE
       <StepperButton
         label={t(`calculator.controls.${quantity}.decrease`)}
         direction={-1}
-        onStep={step}
+        onStep={stepEntry}
         onStepEnd={store.persist}
       />
       <Slider
         label={t(`calculator.controls.${quantity}.slider`)}
         value={value}
-        valueText={
-          value === undefined
-            ? ''
-            : formatter.appendUnit(formatter.formatReading(quantity, value), quantity)
-        }
+        valueText={value === undefined ? '' : formatter.formatReadingWithUnit(quantity, value)}
         scale={scale}
         zone={zone}
         onSlide={(fraction) => changeValue(getSliderValue(fraction, scale, unit))}
-        onStep={step}
+        onStep={stepEntry}
         onChangeEnd={store.persist}
       />
       <StepperButton
         label={t(`calculator.controls.${quantity}.increase`)}
         direction={1}
-        onStep={step}
+        onStep={stepEntry}
         onStepEnd={store.persist}
       />
     </View>

@@ -25,9 +25,7 @@ export function PipeLengthForm({ onSubmit }: { onSubmit(lengthMm: number): void 
       : calculatePipeLengthMm(diameterMm, turn, formatter.units.length);
   const lengthError = useEntryError('length', lengthMm);
   const length =
-    lengthMm === null
-      ? undefined
-      : formatter.appendUnit(formatter.formatReading('length', lengthMm), 'length');
+    lengthMm === null ? undefined : formatter.formatReadingWithUnit('length', lengthMm);
 
   return (
     <>

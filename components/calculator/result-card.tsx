@@ -8,6 +8,7 @@ import { useCalculatorDraft, useDraftEvaluation } from '@/hooks/use-calculator-d
 import { useFormatter } from '@/hooks/use-formatter';
 import { useIsCardCollapsed } from '@/hooks/use-layout';
 import { useVerdictFeedback } from '@/hooks/use-verdict-feedback';
+import { formatResult } from '@/lib/reports/pass-text';
 import { PARAMETER_QUANTITIES } from '@/lib/welding/parameters';
 import { hasArLength } from '@/lib/welding/readings';
 import { getTargetBand } from '@/lib/welding/target';
@@ -44,12 +45,11 @@ export function ResultCard({ details }: { details: ReactNode }): ReactElement {
     );
   }
 
-  const value = calculation && formatter.formatHeatInput(calculation.heatInputKjMm, calculation);
   return (
     <ResultPanel>
       <Readout
         label={t(`calculator.resultLabel.${basis}`)}
-        value={isEstimate ? `≈${value}` : value}
+        value={calculation && formatResult(calculation, formatter)}
         unit={formatter.getUnitLabel('heatInput')}
         status={renderStatus()}
         isCompact={isCollapsed}

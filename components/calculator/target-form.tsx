@@ -36,7 +36,7 @@ export function TargetForm({ onDone }: { onDone(): void }): ReactElement {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const evaluation = evaluateTargetEntries(entries);
 
-  function submit(): void {
+  function submitTarget(): void {
     setIsSubmitted(true);
     if (evaluation.status !== 'valid' || !basis) return;
     if (chosenBasis) recordBasisChoice(chosenBasis);
@@ -67,7 +67,7 @@ export function TargetForm({ onDone }: { onDone(): void }): ReactElement {
         {hasTarget(target) && (
           <Button label={t('common.remove')} variant="secondary" grow={1} onPress={removeTarget} />
         )}
-        <Button label={t('target.set')} icon="checkmark" grow={1} onPress={submit} />
+        <Button label={t('target.set')} icon="checkmark" grow={1} onPress={submitTarget} />
       </ButtonRow>
     </>
   );

@@ -27,7 +27,7 @@ export function TimeWindowChip({ elapsedS }: { elapsedS: number }): ReactElement
 
   // Rounded inward, so that stopping at a stated time is on target.
   const label = t(`timer.window.${getWindowKind(span)}`, {
-    length: formatter.appendUnit(formatter.formatReading('length', lengthMm), 'length'),
+    length: formatter.formatReadingWithUnit('length', lengthMm),
     start: formatDuration(roundToDecimals(span.min ?? 0, 1, 'ceil'), formatter.decimalSeparator),
     end: formatDuration(roundToDecimals(span.max ?? 0, 1, 'floor'), formatter.decimalSeparator),
   });

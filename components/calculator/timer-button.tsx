@@ -40,13 +40,13 @@ export function TimerButton(): ReactElement {
   const isTimeMode = useCalculatorDraft((draft) => draft.speedMode === 'lengthTime');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function start(): void {
+  function startTiming(): void {
     playLimitHaptic();
     store.commit((draft) => startTimer(draft, Date.now()));
     setIsSheetOpen(true);
   }
 
-  function stop(): void {
+  function stopTiming(): void {
     playLimitHaptic();
     store.commit((draft) => stopTimer(draft, Date.now()));
     setIsSheetOpen(false);
@@ -61,11 +61,11 @@ export function TimerButton(): ReactElement {
           variant="secondary"
           icon="stopwatch-outline"
           grow={1}
-          onPress={start}
+          onPress={startTiming}
         />
       )}
       <Sheet title={t('timer.title')} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)}>
-        <TimerPanel onStop={stop} />
+        <TimerPanel onStop={stopTiming} />
       </Sheet>
     </>
   );

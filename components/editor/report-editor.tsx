@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import type { ReportSession } from '@/hooks/editor-sessions';
+import { useAppStateListener } from '@/hooks/use-app-state-listener';
 import { useAutosave } from '@/hooks/use-autosave';
-import { usePersistOnBackground } from '@/hooks/use-persist-on-background';
 import { usePhotoImport } from '@/hooks/use-photo-import';
 import { useReportForm } from '@/hooks/use-report-form';
 
@@ -18,11 +18,11 @@ import { ReportFields } from './report-fields';
 /** Each section subscribes to its own part of the draft, so typing renders no pass or photo. */
 export function ReportEditor({ session }: { session: ReportSession }): ReactElement {
   const { t } = useTranslation();
-  const { control, isSaving, submit } = useReportForm(session);
+  const { control, isSaving, submitReport } = useReportForm(session);
   const photoImport = usePhotoImport(session);
   const isNew = session.original.baseRevision === 0;
   useAutosave(session.store);
-  usePersistOnBackground(session.store);
+  useAppStateListener('background', session.store.persist);
 
   return (
     <>
@@ -35,7 +35,7 @@ export function ReportEditor({ session }: { session: ReportSession }): ReactElem
             icon="checkmark"
             isDisabled={photoImport.isBusy}
             isBusy={isSaving}
-            onPress={submit}
+            onPress={submitReport}
           />
         }
       >

@@ -50,7 +50,7 @@ function PaceStatistic(): ReactElement {
   const formatter = useFormatter();
   const { solution } = useFinderResult();
   const lengthMm = getPaceLengthMm(formatter.units.length);
-  const length = formatter.appendUnit(formatter.formatReading('length', lengthMm), 'length');
+  const length = formatter.formatReadingWithUnit('length', lengthMm);
   const paceS =
     solution?.values &&
     calculatePaceS(lengthMm, solution.values.speedMmMin, solution.selectedRow.limit);

@@ -67,8 +67,7 @@ export function ConsumableCard(): ReactElement | null {
   const message =
     size &&
     t(`finder.consumable.${band}`, {
-      current:
-        currentA && formatter.appendUnit(formatter.formatReading('current', currentA), 'current'),
+      current: currentA && formatter.formatReadingWithUnit('current', currentA),
       range: formatter.appendUnit(`${size.usualCurrentA.min}–${size.usualCurrentA.max}`, 'current'),
     });
 

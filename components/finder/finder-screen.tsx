@@ -5,10 +5,10 @@ import { ResultPanel } from '@/components/ui/result-panel';
 import { Screen } from '@/components/ui/screen';
 import { KSheet } from '@/components/welding/k-sheet';
 import { ProcessSelect } from '@/components/welding/process-select';
+import { useAppStateListener } from '@/hooks/use-app-state-listener';
 import { useAppStores } from '@/hooks/use-app-stores';
 import { FinderResultProvider, useFinderDraft, useFinderK } from '@/hooks/use-finder';
 import { useIsCardCollapsed, useIsShortScreen } from '@/hooks/use-layout';
-import { usePersistOnBackground } from '@/hooks/use-persist-on-background';
 import { setProcess } from '@/lib/finder/draft-updates';
 
 import { AnswerDetails } from './answer-details';
@@ -31,7 +31,7 @@ export function FinderScreen(): ReactElement {
   const isCardCollapsed = useIsCardCollapsed();
   // The sheet is not inside the card, which collapses when its field opens the keyboard.
   const [isKSheetOpen, setIsKSheetOpen] = useState(false);
-  usePersistOnBackground(store);
+  useAppStateListener('background', store.persist);
 
   const details = <AnswerDetails onPressK={() => setIsKSheetOpen(true)} />;
   const processSelect = (

@@ -39,7 +39,7 @@ function StartingVoltageButton(): ReactElement | null {
   const voltageV = useFinderDraft(getStartingVoltageV);
   if (voltageV === undefined) return null;
 
-  const voltage = formatter.appendUnit(formatter.formatReading('voltage', voltageV), 'voltage');
+  const voltage = formatter.formatReadingWithUnit('voltage', voltageV);
   return (
     <TextButton
       label={t('finder.startingVoltage', { voltage })}

@@ -35,7 +35,7 @@ export function UnknownControl(): ReactElement {
         ]}
         value={unknown}
         onChange={changeUnknown}
-        ground="background"
+        parentColor="background"
       />
     </Section>
   );

@@ -57,8 +57,7 @@ export function WindowChartCard(): ReactElement | null {
   });
 
   function formatValue(parameter: ArcParameter): string {
-    const quantity = PARAMETER_QUANTITIES[parameter];
-    return formatter.appendUnit(formatter.formatReading(quantity, values[parameter]), quantity);
+    return formatter.formatReadingWithUnit(PARAMETER_QUANTITIES[parameter], values[parameter]);
   }
   const description = t(`finder.chart.description.${PARAMETER_QUANTITIES[unknown]}`, {
     value: formatValue(unknown),

@@ -8,7 +8,7 @@ import type { Report } from '@/lib/reports/schemas';
 
 export function ExportButtons({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
-  const { job, start } = useReportExport(report);
+  const { job, startExport } = useReportExport(report);
   const percent = Math.round((job?.progress ?? 0) * 100);
 
   return (
@@ -20,7 +20,7 @@ export function ExportButtons({ report }: { report: Report }): ReactElement {
         grow={1}
         isBusy={job?.format === 'csv'}
         isDisabled={job?.format === 'pdf' || report.passes.length === 0}
-        onPress={() => start('csv')}
+        onPress={() => startExport('csv')}
       />
       <Button
         label={t('exportReport.pdf')}
@@ -29,7 +29,7 @@ export function ExportButtons({ report }: { report: Report }): ReactElement {
         grow={12}
         isBusy={job?.format === 'pdf'}
         isDisabled={job?.format === 'csv'}
-        onPress={() => start('pdf')}
+        onPress={() => startExport('pdf')}
       />
     </ButtonRow>
   );

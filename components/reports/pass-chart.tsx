@@ -10,16 +10,13 @@ import { createPassChart, type ChartBar, type ChartLabel } from '@/lib/reports/p
 import type { Pass } from '@/lib/reports/schemas';
 import type { ColorToken } from '@/lib/theme/colors';
 import { FONTS } from '@/lib/theme/typography';
+import { isOutsideBand } from '@/lib/units/range';
 
 const CHART_HEIGHT = 124;
 const FONT_SIZE = 11;
 const MARKER_SIZE = 7;
 const MARKER_GAP = 3;
 const ZONE_OPACITY = 0.3;
-
-function isOutsideTarget({ verdict }: ChartBar): boolean {
-  return verdict === 'above' || verdict === 'below';
-}
 
 function getBarColor({ verdict }: ChartBar): ColorToken {
   if (!verdict) return 'inputBorder';
@@ -47,7 +44,7 @@ export function PassChart({ passes }: { passes: Pass[] }): ReactElement {
     { width: width - MARKER_SIZE / 2, height: CHART_HEIGHT, fontSize: FONT_SIZE },
     formatter,
   );
-  const outsideBars = chart.bars.filter(isOutsideTarget);
+  const outsideBars = chart.bars.filter((bar) => isOutsideBand(bar.verdict));
   const numbers = outsideBars.map((bar) => bar.passNumber).join(', ');
 
   function renderLabels(labels: ChartLabel[], textAnchor: 'start' | 'middle'): ReactElement[] {

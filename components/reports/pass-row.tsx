@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
-import { formatTemperature } from '@/lib/export/pass-values';
-import { formatFactor, formatReadings, formatResult, joinFacts } from '@/lib/i18n/pass-text';
+import { joinFacts } from '@/lib/i18n/join-facts';
+import { formatFactor, formatReadings, formatResult } from '@/lib/reports/pass-text';
 import type { Pass } from '@/lib/reports/schemas';
 import { SPACING } from '@/lib/theme/metrics';
 import { hasArLength } from '@/lib/welding/readings';
@@ -39,7 +39,7 @@ export function PassRow({
   const colors = useColors();
   const formatter = useFormatter();
   const band = getTargetBand(pass.heatInputKjMm, pass);
-  const temperature = formatTemperature(pass, formatter);
+  const temperatureC = pass.interpassTemperatureC;
 
   const name = t('pdf.passNumber', { number });
   const title = joinFacts([
@@ -51,7 +51,7 @@ export function PassRow({
   const conditions = joinFacts([
     band && t('pass.target', { limits: formatter.formatTarget(pass) }),
     formatFactor(pass, isFactorShown, t, formatter),
-    temperature && formatter.appendUnit(temperature, 'temperature'),
+    temperatureC !== undefined && formatter.formatReadingWithUnit('temperature', temperatureC),
     hasArLength(pass.readings) && t('calculator.estimate'),
   ]);
   const description = joinFacts([

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
-import { joinFacts } from '@/lib/i18n/pass-text';
+import { joinFacts } from '@/lib/i18n/join-facts';
 import type { Report } from '@/lib/reports/schemas';
 import { SPACING } from '@/lib/theme/metrics';
 

@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useColors } from '@/hooks/use-colors';
 import { useFormatter } from '@/hooks/use-formatter';
-import { joinFacts } from '@/lib/i18n/pass-text';
-import { formatReportVerdict, formatWeldDate } from '@/lib/i18n/report-text';
+import { joinFacts } from '@/lib/i18n/join-facts';
 import type { ReportEntry } from '@/lib/reports/report-entry';
+import { formatReportVerdict, formatWeldDate } from '@/lib/reports/report-text';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 import { RestoredCopyChip } from './restored-copy-chip';

@@ -8,8 +8,9 @@ import { ResultPanel } from '@/components/ui/result-panel';
 import { StatisticRow } from '@/components/ui/statistic';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
-import { formatResult, joinFacts } from '@/lib/i18n/pass-text';
+import { joinFacts } from '@/lib/i18n/join-facts';
 import type { PassStatistics } from '@/lib/reports/pass-statistics';
+import { formatResult } from '@/lib/reports/pass-text';
 import type { Pass } from '@/lib/reports/schemas';
 import { SPACING } from '@/lib/theme/metrics';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/chip';
-import { formatReportVerdict, type ReportCounts } from '@/lib/i18n/report-text';
+import { formatReportVerdict, type ReportCounts } from '@/lib/reports/report-text';
 
 /** The verdict of a whole report, if it has one. */
 export function VerdictChip({ counts }: { counts: ReportCounts }): ReactElement | null {

@@ -10,11 +10,11 @@ import { SearchField } from '@/components/ui/search-field';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useFormatter } from '@/hooks/use-formatter';
-import { joinFacts } from '@/lib/i18n/pass-text';
-import { formatWeldDate } from '@/lib/i18n/report-text';
+import { joinFacts } from '@/lib/i18n/join-facts';
 import { selectRecentEntries } from '@/lib/reports/recent-entries';
 import type { ReportEntry } from '@/lib/reports/report-entry';
 import { searchEntries } from '@/lib/reports/report-search';
+import { formatWeldDate } from '@/lib/reports/report-text';
 import { MAX_PASS_COUNT } from '@/lib/reports/schemas';
 import { SPACING } from '@/lib/theme/metrics';
 

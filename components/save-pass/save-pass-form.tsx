@@ -8,7 +8,8 @@ import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useReportList } from '@/hooks/use-report-list';
 import { useSavePass } from '@/hooks/use-save-pass';
-import { formatReadings, formatResult, joinFacts } from '@/lib/i18n/pass-text';
+import { joinFacts } from '@/lib/i18n/join-facts';
+import { formatReadings, formatResult } from '@/lib/reports/pass-text';
 import type { Calculation } from '@/lib/welding/calculation';
 
 import { NewReportForm } from './new-report-form';
@@ -25,7 +26,7 @@ export function SavePassForm({ calculation, onSaved }: SavePassFormProps): React
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { list, retry } = useReportList();
-  const { isSaving, save } = useSavePass(calculation, onSaved);
+  const { isSaving, saveToDestination } = useSavePass(calculation, onSaved);
   const [isCreating, setIsCreating] = useState(false);
   // The rows keep their order and pass numbers while the sheet fades out after a save.
   const [entries, setEntries] = useState(list.entries);
@@ -45,7 +46,7 @@ export function SavePassForm({ calculation, onSaved }: SavePassFormProps): React
       return (
         <NewReportForm
           isSaving={isSaving}
-          onSubmit={(title) => void save({ type: 'new', title })}
+          onSubmit={(title) => void saveToDestination({ type: 'new', title })}
           onCancel={() => setIsCreating(false)}
         />
       );
@@ -54,7 +55,7 @@ export function SavePassForm({ calculation, onSaved }: SavePassFormProps): React
       <>
         <ReportPicker
           entries={entries}
-          onSelect={(reportId) => void save({ type: 'existing', reportId })}
+          onSelect={(reportId) => void saveToDestination({ type: 'existing', reportId })}
         />
         <Button
           label={t('reports.new')}

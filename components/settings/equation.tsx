@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ResultPanel } from '@/components/ui/result-panel';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
-import type { Expression, WorkedFormula } from '@/lib/i18n/worked-formulas';
+import type { Expression, WorkedFormula } from '@/lib/formulas/worked-formulas';
 import { SPACING } from '@/lib/theme/metrics';
 import type { TextVariant } from '@/lib/theme/typography';
 

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePreference } from '@/hooks/use-preferences';
-import { createWorkedFormulas } from '@/lib/i18n/worked-formulas';
+import { createWorkedFormulas } from '@/lib/formulas/worked-formulas';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { Equation } from './equation';

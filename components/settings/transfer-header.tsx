@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useColors } from '@/hooks/use-colors';
-import type { TransferTone } from '@/lib/i18n/transfer-notice';
+import type { TransferTone } from '@/lib/export/backup/transfer-notice';
 import type { ColorToken } from '@/lib/theme/colors';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 

@@ -6,7 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { useColors } from '@/hooks/use-colors';
-import type { Progress } from '@/hooks/use-transfer';
+import type { Progress } from '@/lib/progress';
 import { RADIUS, SPACING } from '@/lib/theme/metrics';
 
 /** Keeps the screen awake while it is mounted, because a locked phone suspends the transfer. */

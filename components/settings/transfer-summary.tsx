@@ -6,7 +6,7 @@ import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
 import { InlineMessage } from '@/components/ui/inline-message';
 import { Text } from '@/components/ui/text';
-import type { TransferCount, TransferNotice } from '@/lib/i18n/transfer-notice';
+import type { TransferCount, TransferNotice } from '@/lib/export/backup/transfer-notice';
 import { SPACING } from '@/lib/theme/metrics';
 
 import { TransferHeader } from './transfer-header';

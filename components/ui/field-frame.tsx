@@ -22,7 +22,7 @@ const MIN_FIELD_WIDTH = 125;
 
 /** The height of the taller label in a pair, which keeps both inputs level if one label wraps. */
 const LabelHeightContext = createContext<
-  { minHeight: number; report(height: number): void } | undefined
+  { minHeight: number; reportHeight(height: number): void } | undefined
 >(undefined);
 
 /** The filled box, label and error of a form field. The input inside carries the accessible name. */
@@ -48,7 +48,7 @@ export function FieldFrame({
     <>
       <View
         aria-hidden
-        onLayout={({ nativeEvent }) => labelHeight?.report(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => labelHeight?.reportHeight(nativeEvent.layout.height)}
         style={[styles.labelRow, { minHeight: labelHeight?.minHeight }]}
       >
         <Text variant="caption" color="textMuted">
@@ -82,11 +82,12 @@ export function FieldFrame({
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const [minHeight, setMinHeight] = useState(0);
-  const report = (height: number): void => setMinHeight((current) => Math.max(current, height));
+  const reportHeight = (height: number): void =>
+    setMinHeight((current) => Math.max(current, height));
   const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   return (
     <View style={styles.pair}>
-      <LabelHeightContext value={{ minHeight, report }}>
+      <LabelHeightContext value={{ minHeight, reportHeight }}>
         <View style={cellStyle}>{children[0]}</View>
         <View style={cellStyle}>{children[1]}</View>
       </LabelHeightContext>

@@ -16,7 +16,7 @@ interface ScreenProps {
   headerAccessory?: ReactNode;
   /** Stays above the scrolling content. */
   pinned?: ReactNode;
-  /** Stays below the scrolling content; the place of the primary action. */
+  /** Stays below the scrolling content, and holds the primary action. */
   footer?: ReactNode;
   /** Set for content that scrolls by itself, such as a virtualized list. It gets no padding. */
   hasOwnScrolling?: boolean;

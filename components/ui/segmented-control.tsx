@@ -15,8 +15,8 @@ interface SegmentedControlProps<Value> {
   value: Value | null | undefined;
   /** Also called when the selected segment is pressed, so that a caller can clear it. */
   onChange(value: NoInfer<Value>): void;
-  /** What the control lies on. */
-  ground?: 'surface' | 'background';
+  /** The color token of the view behind the control. */
+  parentColor?: 'surface' | 'background';
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -24,11 +24,12 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  ground = 'surface',
+  parentColor = 'surface',
 }: SegmentedControlProps<Value>): ReactElement {
   const colors = useColors();
   const isLargeText = useIsLargeText();
-  const backgroundColor = ground === 'surface' ? colors.controlBackground : colors.trackBackground;
+  const backgroundColor =
+    parentColor === 'surface' ? colors.controlBackground : colors.trackBackground;
   const hasSelection = options.some((option) => option.value === value);
   const unselectedStyle = hasSelection
     ? undefined

@@ -11,7 +11,6 @@ interface TextButtonProps {
   label: string;
   onPress(): void;
   icon?: IconName;
-  isDisabled?: boolean;
   variant?: 'label' | 'bodyStrong';
 }
 
@@ -19,20 +18,12 @@ export function TextButton({
   label,
   onPress,
   icon,
-  isDisabled = false,
   variant = 'bodyStrong',
 }: TextButtonProps): ReactElement {
-  const color = isDisabled ? 'textMuted' : 'accentText';
   return (
-    <Touchable
-      label={label}
-      onPress={onPress}
-      disabled={isDisabled}
-      hitSlop={VERTICAL_HIT_SLOP}
-      style={styles.button}
-    >
-      {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant={variant} color={color}>
+    <Touchable label={label} onPress={onPress} hitSlop={VERTICAL_HIT_SLOP} style={styles.button}>
+      {icon && <Icon name={icon} size={16} color="accentText" />}
+      <Text variant={variant} color="accentText">
         {label}
       </Text>
     </Touchable>

@@ -8,7 +8,7 @@ import { FieldFrame } from './field-frame';
 
 type InputProps = Pick<
   TextInputProps,
-  'multiline' | 'placeholder' | 'autoFocus' | 'autoCapitalize' | 'returnKeyType' | 'onSubmitEditing'
+  'multiline' | 'autoFocus' | 'autoCapitalize' | 'returnKeyType' | 'onSubmitEditing'
 >;
 
 interface TextFieldProps extends InputProps {
@@ -54,7 +54,7 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error}
         maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
-        placeholderTextColor={colors.textMuted}
+
         selectionColor={colors.accent}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {

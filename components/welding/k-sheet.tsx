@@ -37,7 +37,7 @@ function KForm({ process, k, basis, onApply }: KFormProps): ReactElement {
   const nextBasis = chosenBasis ?? basis;
   const nextK = nextBasis === 'withK' ? getValidValue(entry, INPUT_RANGES.k) : k;
 
-  function apply(): void {
+  function applyFactor(): void {
     if (nextK === undefined) return;
     if (chosenBasis) recordBasisChoice(chosenBasis);
     onApply(nextK === defaultK ? null : nextK, nextBasis);
@@ -68,7 +68,7 @@ function KForm({ process, k, basis, onApply }: KFormProps): ReactElement {
         label={t('factor.apply')}
         icon="checkmark"
         isDisabled={nextK === undefined}
-        onPress={apply}
+        onPress={applyFactor}
       />
     </>
   );

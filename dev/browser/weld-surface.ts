@@ -24,15 +24,15 @@ const HEAT_TINT_COLORS: Rgb[] = [
   PLATE_COLOR,
 ];
 
-function mix(from: number, to: number, fraction: number): number {
+function interpolateValue(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
-function mixColors(from: Rgb, to: Rgb, fraction: number): Rgb {
+function interpolateColor(from: Rgb, to: Rgb, fraction: number): Rgb {
   return [
-    mix(from[0], to[0], fraction),
-    mix(from[1], to[1], fraction),
-    mix(from[2], to[2], fraction),
+    interpolateValue(from[0], to[0], fraction),
+    interpolateValue(from[1], to[1], fraction),
+    interpolateValue(from[2], to[2], fraction),
   ];
 }
 
@@ -40,7 +40,7 @@ function getHeatTint(fraction: number): Rgb {
   const position = Math.max(0, fraction) * (HEAT_TINT_COLORS.length - 1);
   const index = Math.floor(position);
   const from = HEAT_TINT_COLORS[index] ?? PLATE_COLOR;
-  return mixColors(from, HEAT_TINT_COLORS[index + 1] ?? PLATE_COLOR, position - index);
+  return interpolateColor(from, HEAT_TINT_COLORS[index + 1] ?? PLATE_COLOR, position - index);
 }
 
 /** Returns smooth two-dimensional value noise in [-0.5, 0.5]. */
@@ -48,16 +48,16 @@ function createNoise(random: Random): (x: number, y: number) => number {
   const grid = Float32Array.from({ length: NOISE_SIZE ** 2 }, () => random() - 0.5);
   const mask = NOISE_SIZE - 1;
   const getCell = (x: number, y: number): number => grid[(y & mask) * NOISE_SIZE + (x & mask)] ?? 0;
-  const ease = (fraction: number): number => fraction * fraction * (3 - 2 * fraction);
+  const smoothFraction = (fraction: number): number => fraction * fraction * (3 - 2 * fraction);
 
   return (x, y) => {
     const column = Math.floor(x);
     const row = Math.floor(y);
-    const fractionX = ease(x - column);
-    return mix(
-      mix(getCell(column, row), getCell(column + 1, row), fractionX),
-      mix(getCell(column, row + 1), getCell(column + 1, row + 1), fractionX),
-      ease(y - row),
+    const fractionX = smoothFraction(x - column);
+    return interpolateValue(
+      interpolateValue(getCell(column, row), getCell(column + 1, row), fractionX),
+      interpolateValue(getCell(column, row + 1), getCell(column + 1, row + 1), fractionX),
+      smoothFraction(y - row),
     );
   };
 }
@@ -69,9 +69,9 @@ export function createWeldSurface(
 ): (along: number, across: number) => SurfacePoint {
   const random = createRandom(seed);
   const getNoise = createNoise(random);
-  const halfWidth = fixedHalfWidth ?? mix(80, 125, random());
-  const rippleSpacing = halfWidth * mix(0.2, 0.36, random());
-  const tintWidth = halfWidth * mix(0.7, 1.2, random());
+  const halfWidth = fixedHalfWidth ?? interpolateValue(80, 125, random());
+  const rippleSpacing = halfWidth * interpolateValue(0.2, 0.36, random());
+  const tintWidth = halfWidth * interpolateValue(0.7, 1.2, random());
 
   return (along, across) => {
     const offset = across + 10 * getNoise(along / 190, 3);
@@ -90,7 +90,7 @@ export function createWeldSurface(
       const oxide = getHeatTint(0.74 + 0.3 * stain - 0.7 * ratio ** 6);
       return {
         height: crown + (rippleSpacing * 0.11 * ripple + texture) * (1 - ratio ** 8),
-        color: mixColors(oxide, BEAD_COLOR, (0.3 + 0.55 * ripple) * (1 - ratio ** 5)),
+        color: interpolateColor(oxide, BEAD_COLOR, (0.3 + 0.55 * ripple) * (1 - ratio ** 5)),
         gloss: 0.75,
       };
     }
@@ -99,7 +99,7 @@ export function createWeldSurface(
     const tint = getHeatTint(((Math.abs(offset) - localHalfWidth) / tintWidth) * (1 + 0.3 * stain));
     return {
       height: 0.22 * brushMark + 0.2 * getNoise(along / 2, across / 2),
-      color: mixColors(tint, [70, 72, 76], 0.2 + 0.16 * stain),
+      color: interpolateColor(tint, [70, 72, 76], 0.2 + 0.16 * stain),
       gloss: 0.3,
     };
   };

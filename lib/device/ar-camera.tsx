@@ -9,7 +9,7 @@ import type { ArCamera } from '@/lib/services';
 
 type NativeViewProps = ComponentProps<ArCamera['View']> & Pick<ViewProps, 'style'>;
 
-/** A build without the native module, such as Expo Go, reports AR as unsupported. */
+/** A build without the native module reports AR as unsupported. */
 export function createArCamera(): ArCamera {
   const nativeModule = requireOptionalNativeModule<ArNativeModule>(AR_MODULE_NAME);
   const NativeView = nativeModule && requireNativeView<NativeViewProps>(AR_MODULE_NAME);

@@ -40,8 +40,8 @@ export function formatUnusualValues(
   const knownValue = findUnusualKnownValue(draft);
   if (knownValue) {
     const quantity = PARAMETER_QUANTITIES[knownValue.parameter];
-    const text = formatter.formatReading(quantity, knownValue.siValue);
-    return t('finder.unusualValue', { value: formatter.appendUnit(text, quantity), process });
+    const value = formatter.formatReadingWithUnit(quantity, knownValue.siValue);
+    return t('finder.unusualValue', { value, process });
   }
 
   const answer = solution?.selectedRow.value;

@@ -30,6 +30,7 @@ export interface Formatter {
   formatNumber(number: DisplayedNumber): string;
   /** An entered value or a limit, with all of its typed digits. */
   formatReading(quantity: Quantity, siValue: number, mode?: RoundingMode): string;
+  formatReadingWithUnit(quantity: Quantity, siValue: number): string;
   /** A derived value other than heat input, at the fixed precision of its unit. */
   formatComputedValue(quantity: Quantity, siValue: number, mode?: RoundingMode): string;
   /** A heat input or arc energy. Pass `target` wherever the value appears with a verdict. */
@@ -77,6 +78,14 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
     return label;
   }
 
+  function appendUnit(text: string, quantity: Quantity): string {
+    return `${text}\u00a0${preventLineBreak(getUnitLabel(quantity))}`.trimEnd();
+  }
+
+  function formatReading(quantity: Quantity, siValue: number, mode?: RoundingMode): string {
+    return formatNumber(roundReading(siValue, units[quantity], mode));
+  }
+
   function formatHeatInput(valueKjMm: number, target: Target = {}): string {
     return formatNumber(roundHeatInput(valueKjMm, target, units.heatInput, decimals));
   }
@@ -95,10 +104,10 @@ export function createFormatter(t: TFunction, options: FormatterOptions): Format
     getUnitLabel,
     formatNumber,
     formatTarget,
-    appendUnit: (text, quantity) =>
-      `${text}\u00a0${preventLineBreak(getUnitLabel(quantity))}`.trimEnd(),
-    formatReading: (quantity, siValue, mode) =>
-      formatNumber(roundReading(siValue, units[quantity], mode)),
+    appendUnit,
+    formatReading,
+    formatReadingWithUnit: (quantity, siValue) =>
+      appendUnit(formatReading(quantity, siValue), quantity),
     formatComputedValue: (quantity, siValue, mode) =>
       formatNumber(roundComputedValue(siValue, units[quantity], mode)),
     formatHeatInput,

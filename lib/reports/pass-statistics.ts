@@ -1,3 +1,4 @@
+import { isOutsideBand } from '@/lib/units/range';
 import type { HeatInputBasis } from '@/lib/welding/heat-input';
 import { getTargetBand, type Target } from '@/lib/welding/target';
 
@@ -23,7 +24,7 @@ export interface PassStatistics extends VerdictCounts {
 export function countVerdicts(passes: Pass[]): VerdictCounts {
   const bands = passes.map((pass) => getTargetBand(pass.heatInputKjMm, pass));
   return {
-    outsideCount: bands.filter((band) => band === 'below' || band === 'above').length,
+    outsideCount: bands.filter(isOutsideBand).length,
     uncheckedCount: bands.filter((band) => band === undefined).length,
   };
 }

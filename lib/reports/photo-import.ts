@@ -1,3 +1,4 @@
+import type { Progress } from '@/lib/progress';
 import type { JpegEncoder, PhotoPicker } from '@/lib/services';
 import { DiskFullError } from '@/lib/storage/disk-full-error';
 
@@ -21,7 +22,7 @@ interface PhotoImportRequest {
   photoCount: number;
   /** Called once the file is stored. It must add `photo` to the draft and save the draft. */
   onPhotoImported(photo: Photo): void | Promise<void>;
-  onProgress?(progress: { completedCount: number; totalCount: number }): void;
+  onProgress?(progress: Progress): void;
 }
 
 type ImportOutcome = 'imported' | 'failed' | 'diskFull' | 'overLimit';

@@ -20,6 +20,10 @@ export function isWithinRange(value: number, range: Partial<Range>): boolean {
   return compareToRange(value, range) === 'within';
 }
 
+export function isOutsideBand(band: Band | undefined): boolean {
+  return band === 'below' || band === 'above';
+}
+
 export function clampToRange(value: number, { min, max }: Range): number {
   return Math.min(max, Math.max(min, value));
 }

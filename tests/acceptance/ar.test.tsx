@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { addPoints, renderArScreen } from '../support/ar-actions';
-import { getHeatInput } from '../support/calculator-queries';
-import { createTestStorage } from '../support/create-test-storage';
-import { getField, pressButton, replaceText } from '../support/user-actions';
+import { addPoints, renderArScreen } from '@/tests/support/ar-actions';
+import { getHeatInput } from '@/tests/support/calculator-queries';
+import { createTestStorage } from '@/tests/support/create-test-storage';
+import { getField, pressButton, replaceText } from '@/tests/support/user-actions';
 
 test('check 6: measuring between two points and tapping "Use" fills the length', async () => {
   const app = await renderArScreen();

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { dragSlider } from '../support/drag-slider';
-import { renderApp } from '../support/render-app';
-import { fillFields, pressRadio, replaceText } from '../support/user-actions';
+import { dragSlider } from '@/tests/support/drag-slider';
+import { renderApp } from '@/tests/support/render-app';
+import { fillFields, pressRadio, replaceText } from '@/tests/support/user-actions';
 
 async function renderBasicCalculation() {
   const { user } = await renderApp();

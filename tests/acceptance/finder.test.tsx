@@ -1,21 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
 import { UNIT_SETS } from '@/lib/units/units';
-
-import { getFinderField, renderFinder } from '../support/finder-actions';
-import { renderApp } from '../support/render-app';
-import { getField, openTab, pressButton, pressRadio, selectOption } from '../support/user-actions';
-
-async function fillFinderFields(user, texts) {
-  for (const [label, text] of Object.entries(texts)) await user.paste(getFinderField(label), text);
-}
+import { renderFinder } from '@/tests/support/finder-actions';
+import { renderApp } from '@/tests/support/render-app';
+import {
+  fillFields,
+  getField,
+  openTab,
+  pressButton,
+  pressRadio,
+  selectOption,
+} from '@/tests/support/user-actions';
 
 test('check 4: TIG at 1.2 kJ/mm, 12 V and 100 mm/min sends 277.8 A to the Calculator', async () => {
   const { user } = await renderApp();
   await openTab(user, 'Finder');
   await selectOption(user, 'Process', 'TIG');
   await pressRadio(user, 'Current');
-  await fillFinderFields(user, {
+  await fillFields(user, {
     'Target heat input': '1.2',
     Voltage: '12',
     'Travel speed': '100',
@@ -37,7 +39,7 @@ test('no k, 280 A, 28 V and a maximum of 50 kJ/in give at least 9.41 in/min', as
   });
 
   await pressRadio(user, 'Range');
-  await fillFinderFields(user, { Max: '50', Current: '280', Voltage: '28' });
+  await fillFields(user, { Max: '50', Current: '280', Voltage: '28' });
 
   expect(screen.getByText('At least')).toBeOnTheScreen();
   expect(screen.getByTestId('span-value')).toHaveTextContent('9.41');

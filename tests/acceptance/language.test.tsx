@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { getHeatInput } from '../support/calculator-queries';
-import { renderApp, restartApp } from '../support/render-app';
-import { getField, getTab, openTab, replaceText, selectOption } from '../support/user-actions';
+import { getHeatInput } from '@/tests/support/calculator-queries';
+import { renderApp, restartApp } from '@/tests/support/render-app';
+import { getField, getTab, openTab, replaceText, selectOption } from '@/tests/support/user-actions';
 
 async function switchToGerman(user) {
   await openTab(user, 'Settings');

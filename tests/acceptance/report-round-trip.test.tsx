@@ -1,8 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { listPhotoPaths, readStoredReport } from '../support/editor-actions';
-import { renderApp, restartApp } from '../support/render-app';
-import { fillFields, openTab, pressButton } from '../support/user-actions';
+import { listPhotoPaths, readStoredReport } from '@/tests/support/editor-actions';
+import { renderApp, restartApp } from '@/tests/support/render-app';
+import { fillFields, openTab, pressButton } from '@/tests/support/user-actions';
 
 test('check 8: a report with 2 passes and 1 photo persists across a restart', async () => {
   const { user, services } = await renderApp();

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { getPhotoPath } from '@/lib/reports/photo-path';
-
-import { restartApp } from '../support/render-app';
-import { renderReportView, renderWithReports } from '../support/render-with-reports';
-import { buildPass, buildPhoto } from '../support/report-builders';
-import { pressButton } from '../support/user-actions';
+import { restartApp } from '@/tests/support/render-app';
+import { renderReportView, renderWithReports } from '@/tests/support/render-with-reports';
+import { buildPass, buildPhoto } from '@/tests/support/report-builders';
+import { pressButton } from '@/tests/support/user-actions';
 
 test('check 9: deleting the report empties the list and removes its photo file', async () => {
   const { services, user, reports } = await renderWithReports(

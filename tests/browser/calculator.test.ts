@@ -1,5 +1,5 @@
-import { openPreview } from './support/open-preview';
-import { createPageActions } from './support/page-actions';
+import { openPreview } from '@/tests/browser/support/open-preview';
+import { createPageActions } from '@/tests/browser/support/page-actions';
 
 const TRACK_INSET = 12;
 

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { listTourNames, runTour } from './support/run-tour';
+import { listTourNames, runTour } from '@/tests/browser/support/run-tour';
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,

@@ -1,5 +1,5 @@
-import { findTextFaults } from './support/find-text-faults';
-import { launchChromium } from './support/launch-chromium';
+import { findTextFaults } from '@/tests/browser/support/find-text-faults';
+import { launchChromium } from '@/tests/browser/support/launch-chromium';
 
 const WORD = 'Wärmeeinbringung';
 

@@ -1,4 +1,4 @@
-import { openPreview } from './support/open-preview';
+import { openPreview } from '@/tests/browser/support/open-preview';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 900 };
 

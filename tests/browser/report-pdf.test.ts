@@ -3,6 +3,8 @@ import { createFormatter } from '@/lib/i18n/formatter';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { INITIAL_PREFERENCES } from '@/lib/preferences/schemas';
 import { UNIT_SETS } from '@/lib/units/units';
+import { launchChromium } from '@/tests/browser/support/launch-chromium';
+import { printReport } from '@/tests/browser/support/print-report';
 import { createTestFormatter } from '@/tests/support/create-test-formatter';
 import {
   buildLargestReport,
@@ -10,9 +12,6 @@ import {
   buildVariedPasses,
 } from '@/tests/support/export-reports';
 import { buildPass, buildPhoto, buildReport } from '@/tests/support/report-builders';
-
-import { launchChromium } from './support/launch-chromium';
-import { printReport } from './support/print-report';
 
 const PASS_ROW_PATTERN = /^ ?(\d+) (?:Root|Fill|Cap) /gm;
 

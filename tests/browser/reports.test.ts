@@ -1,6 +1,6 @@
-import { openPreview } from './support/open-preview';
-import { createPageActions } from './support/page-actions';
-import { swipeReportRow } from './support/swipe-report-row';
+import { openPreview } from '@/tests/browser/support/open-preview';
+import { createPageActions } from '@/tests/browser/support/page-actions';
+import { swipeReportRow } from '@/tests/browser/support/swipe-report-row';
 
 const TITLE = 'Crane boom, joint B4';
 const ARC_TIME_MS = 1000;

@@ -1,7 +1,6 @@
 import { LANGUAGES } from '@/lib/i18n/languages';
-
-import { checkTour } from './support/check-tour';
-import { listTourNames } from './support/run-tour';
+import { checkTour } from '@/tests/browser/support/check-tour';
+import { listTourNames } from '@/tests/browser/support/run-tour';
 
 const PHONES = [
   { width: 320, height: 568 },

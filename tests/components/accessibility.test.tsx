@@ -4,9 +4,8 @@ import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
 import { createSampleReports } from '@/dev/sample-data/sample-reports';
 import { storeReports } from '@/dev/sample-data/store-reports';
-
-import { renderApp } from '../support/render-app';
-import { pressButton, pressRadio, replaceText } from '../support/user-actions';
+import { renderApp } from '@/tests/support/render-app';
+import { pressButton, pressRadio, replaceText } from '@/tests/support/user-actions';
 
 const REPORT_ROUTE = `/report/${createSampleReports()[0].id}`;
 

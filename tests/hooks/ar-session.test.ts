@@ -1,6 +1,5 @@
 import { createArSession } from '@/hooks/ar-session';
-
-import { buildFrame, buildHit } from '../support/ar-builders';
+import { buildFrame, buildHit } from '@/tests/support/ar-builders';
 
 let session;
 let camera;

@@ -1,15 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '@/dev/fakes/create-fake-services';
-import { storeReports } from '@/dev/sample-data/store-reports';
-import { getPhotoPath } from '@/lib/reports/photo-path';
-
-import { createTestStorage, JPEG_BYTES } from './create-test-storage';
 import { flushPendingWork, renderApp } from './render-app';
-import { buildReport } from './report-builders';
+import { readStoredReports, renderWithReports } from './render-with-reports';
+import { advanceTime } from './simulate-phone';
 import { pressButton } from './user-actions';
 
-const AUTOSAVE_TIMEOUT_MS = 1000;
+const AUTOSAVE_DELAY_MS = 1000;
 
 export async function openNewReport() {
   const app = await renderApp({ route: '/reports' });
@@ -19,11 +15,11 @@ export async function openNewReport() {
 
 /** Stores a report with `overrides` and its photo files, and opens its view from the list. */
 export async function openReportView(overrides, options) {
-  const report = buildReport(overrides);
-  const services = createFakeServices();
-  report.photos.forEach(({ id }) => services.files.set(getPhotoPath(report.id, id), JPEG_BYTES));
-  await storeReports(services, [report]);
-  const app = await renderApp({ services, route: '/reports', ...options });
+  const app = await renderWithReports([{ photos: [], ...overrides }], {
+    route: '/reports',
+    ...options,
+  });
+  const [report] = app.reports;
   await pressButton(app.user, report.title);
   return { ...app, report };
 }
@@ -35,12 +31,9 @@ export async function openEditor(overrides, options) {
 }
 
 /** Reads the only stored report from a copy of the device's data. */
-export async function readStoredReport({ values, files }) {
-  const storage = createTestStorage({ values: new Map(values), files: new Map(files) });
-  const { repository } = storage.start();
-  await repository.loadList();
-  const [entry] = repository.getListState().entries;
-  return entry && (await repository.readReport(entry.id)).report;
+export async function readStoredReport(services) {
+  const [report] = await readStoredReports(services);
+  return report;
 }
 
 export function listPhotoPaths({ files }) {
@@ -48,7 +41,7 @@ export function listPhotoPaths({ files }) {
 }
 
 export async function waitForAutosave() {
-  await act(() => jest.advanceTimersByTimeAsync(AUTOSAVE_TIMEOUT_MS));
+  await advanceTime(AUTOSAVE_DELAY_MS);
 }
 
 /** Presses the last button named `name`, which is the one in the topmost overlay. */

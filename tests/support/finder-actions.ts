@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
 import { encodeVersionedJson } from '@/lib/storage/versioned-json';
 
@@ -11,9 +9,4 @@ export function renderFinder({ draft, ...options } = {}) {
   const services = createFakeServices();
   services.values.set('finderDraft', encodeVersionedJson(buildFinderDraft(draft)));
   return renderApp({ services, route: '/finder', ...options });
-}
-
-/** A "Solve for" segment has the same name as the field of its parameter. */
-export function getFinderField(label) {
-  return screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
 }

@@ -1,20 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFakeServices } from '@/dev/fakes/create-fake-services';
-
-import { createTestStorage, storeReport } from './create-test-storage';
 import { flushPendingWork, renderApp } from './render-app';
 import { pressButton } from './user-actions';
-
-/** Returns a phone that has one report, with one photo, for each of `overrides`. */
-export async function createPhone(...overrides) {
-  const storage = createTestStorage();
-  const { repository } = storage.start();
-  const reports = [];
-  for (const override of overrides) reports.push(await storeReport(repository, override));
-  const services = createFakeServices({ values: storage.values, files: storage.files });
-  return { storage, services, reports };
-}
 
 /** Starts the app in Settings, presses the row named `rowLabel` and chooses the directory. */
 export async function startTransfer(services, rowLabel) {

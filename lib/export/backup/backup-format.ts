@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import type { Progress } from '@/lib/progress';
 import { idSchema, MAX_REPORT_COUNT } from '@/lib/reports/schemas';
 import type { ExternalDirectory, ExternalFile } from '@/lib/services';
 import { decodeVersionedJson, type DecodeResult } from '@/lib/storage/versioned-json';
@@ -19,7 +20,7 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export interface TransferOptions {
   /** Counts reports. */
-  onProgress?(progress: { completedCount: number; totalCount: number }): void;
+  onProgress?(progress: Progress): void;
   signal?: AbortSignal;
 }
 

@@ -1,6 +1,7 @@
 import { createPassChart, type ChartBar, type ChartLabel } from '@/lib/reports/pass-chart';
 import type { PassStatistics } from '@/lib/reports/pass-statistics';
 import type { Pass } from '@/lib/reports/schemas';
+import { isOutsideBand } from '@/lib/units/range';
 
 import { markup, type Markup } from './markup';
 import type { ExportContext } from '../export-context';
@@ -27,10 +28,9 @@ function renderMarker({ x, y, width, verdict }: ChartBar): Markup {
 
 function renderBar(bar: ChartBar): Markup {
   const { x, y, width, height, cornerRadius, verdict } = bar;
-  const isOutside = verdict === 'above' || verdict === 'below';
   return markup`<g class="${verdict}">
     <rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${cornerRadius}"/>
-    ${isOutside && renderMarker(bar)}
+    ${isOutsideBand(verdict) && renderMarker(bar)}
   </g>`;
 }
 

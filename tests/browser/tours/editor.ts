@@ -51,7 +51,7 @@ export async function runTour(context) {
   await setScenario({ diskFull: false, corruptImage: true });
   await pressButton(t('photos.gallery'));
   await waitForPhoto(2, 2);
-  await capture('bad-image');
+  await capture('corrupt-image');
 
   await pressButton(t('photos.position', { number: 1, total: 2 }));
   await pressButton(t('photos.caption'));

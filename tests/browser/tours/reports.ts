@@ -1,4 +1,4 @@
-import { swipeReportRow } from '../support/swipe-report-row';
+import { swipeReportRow } from '@/tests/browser/support/swipe-report-row';
 
 export async function runTour(context) {
   const { t, page, capture, pressButton, openTab, findControl, restart, setScenario } = context;

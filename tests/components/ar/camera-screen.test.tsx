@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { WELD_END, WELD_START } from '@/dev/fakes/ar/scene';
-
 import {
   addPoints,
   changeScenario,
@@ -9,10 +8,10 @@ import {
   renderArScreen,
   tapCamera,
   waitForFrames,
-} from '../../support/ar-actions';
-import { BLANK_RESULT, getButton } from '../../support/calculator-queries';
-import { setWindow } from '../../support/simulate-phone';
-import { pressButton } from '../../support/user-actions';
+} from '@/tests/support/ar-actions';
+import { BLANK_RESULT, getButton } from '@/tests/support/calculator-queries';
+import { setWindow } from '@/tests/support/simulate-phone';
+import { pressButton } from '@/tests/support/user-actions';
 
 /** Forms a right angle with the ends of the weld, 180 mm from one and 240 mm from the other. */
 const CORNER = { x: WELD_END.x, z: WELD_START.z };

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
-
-import { changeScenario, openArScreen, renderArScreen } from '../../support/ar-actions';
-import { getButton } from '../../support/calculator-queries';
-import { restartApp } from '../../support/render-app';
-import { setAppState } from '../../support/simulate-phone';
-import { pressButton } from '../../support/user-actions';
+import { changeScenario, openArScreen, renderArScreen } from '@/tests/support/ar-actions';
+import { getButton } from '@/tests/support/calculator-queries';
+import { restartApp } from '@/tests/support/render-app';
+import { setAppState } from '@/tests/support/simulate-phone';
+import { pressButton } from '@/tests/support/user-actions';
 
 const getHeading = (name) => screen.getByRole('heading', { name });
 const queryCamera = () => screen.queryByTestId('ar-tap-area');

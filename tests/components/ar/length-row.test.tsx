@@ -2,17 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
 import { UNIT_SETS } from '@/lib/units/units';
-
 import {
   addPoints,
   getArLength,
   openArScreen,
   renderArScreen,
   renderLengthMode,
-} from '../../support/ar-actions';
-import { getBand, getButton, getHeatInput } from '../../support/calculator-queries';
-import { renderApp } from '../../support/render-app';
-import { setAppState } from '../../support/simulate-phone';
+} from '@/tests/support/ar-actions';
+import { getBand, getButton, getHeatInput } from '@/tests/support/calculator-queries';
+import { renderApp } from '@/tests/support/render-app';
+import { setAppState } from '@/tests/support/simulate-phone';
 import {
   getField,
   openTab,
@@ -20,7 +19,7 @@ import {
   pressRadio,
   replaceText,
   setTarget,
-} from '../../support/user-actions';
+} from '@/tests/support/user-actions';
 
 const queryArButton = () => screen.queryByRole('button', { name: 'Measure with AR' });
 

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { UNIT_SETS } from '@/lib/units/units';
-
-import { BLANK_RESULT, getButton, getHeatInput } from '../../support/calculator-queries';
-import { dragSlider } from '../../support/drag-slider';
-import { renderApp } from '../../support/render-app';
-import { advanceTime, setKeyboardVisible } from '../../support/simulate-phone';
+import { BLANK_RESULT, getButton, getHeatInput } from '@/tests/support/calculator-queries';
+import { dragSlider } from '@/tests/support/drag-slider';
+import { renderApp } from '@/tests/support/render-app';
+import { advanceTime, setKeyboardVisible } from '@/tests/support/simulate-phone';
 import {
   fillFields,
   getField,
@@ -13,7 +12,7 @@ import {
   pressRadio,
   replaceText,
   selectOption,
-} from '../../support/user-actions';
+} from '@/tests/support/user-actions';
 
 describe('fields', () => {
   test('a fresh install shows 210 A, 23 V and 500 mm/min', async () => {

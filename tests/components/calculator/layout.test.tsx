@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { getBand, getButton } from '../../support/calculator-queries';
-import { renderApp } from '../../support/render-app';
-import { setKeyboardVisible, setWindow } from '../../support/simulate-phone';
-import { setTarget } from '../../support/user-actions';
+import { getBand, getButton } from '@/tests/support/calculator-queries';
+import { renderApp } from '@/tests/support/render-app';
+import { setKeyboardVisible, setWindow } from '@/tests/support/simulate-phone';
+import { setTarget } from '@/tests/support/user-actions';
 
 test('with the keyboard open, the card keeps the verdict and drops its details', async () => {
   const { user } = await renderApp();

@@ -2,11 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
-
-import { dragSlider, getSliderX, layOutSlider } from '../../support/drag-slider';
-import { flushPendingWork, renderApp, restartApp } from '../../support/render-app';
-import { setAppState } from '../../support/simulate-phone';
-import { getField, replaceText } from '../../support/user-actions';
+import { dragSlider, getSliderX, layOutSlider } from '@/tests/support/drag-slider';
+import { flushPendingWork, renderApp, restartApp } from '@/tests/support/render-app';
+import { setAppState } from '@/tests/support/simulate-phone';
+import { getField, replaceText } from '@/tests/support/user-actions';
 
 test('a typed value survives a restart', async () => {
   const { user, services } = await renderApp();

@@ -2,10 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { UNIT_SETS } from '@/lib/units/units';
-
-import { getBand, getButton, getHeatInput } from '../../support/calculator-queries';
-import { renderApp, restartApp } from '../../support/render-app';
-import { setKeyboardVisible } from '../../support/simulate-phone';
+import { getBand, getButton, getHeatInput } from '@/tests/support/calculator-queries';
+import { renderApp, restartApp } from '@/tests/support/render-app';
+import { setKeyboardVisible } from '@/tests/support/simulate-phone';
 import {
   fillFields,
   getField,
@@ -14,7 +13,7 @@ import {
   replaceText,
   selectOption,
   setTarget,
-} from '../../support/user-actions';
+} from '@/tests/support/user-actions';
 
 const NO_K = 'No k · ASME, AWS';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp, restartApp } from '../../support/render-app';
-import { advanceTime } from '../../support/simulate-phone';
+import { renderApp, restartApp } from '@/tests/support/render-app';
+import { advanceTime } from '@/tests/support/simulate-phone';
 import {
   fillFields,
   getField,
@@ -9,7 +9,7 @@ import {
   pressRadio,
   replaceText,
   setTarget,
-} from '../../support/user-actions';
+} from '@/tests/support/user-actions';
 
 async function renderTimeMode() {
   const app = await renderApp();

@@ -2,17 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
-
 import {
   listPhotoPaths,
   openEditor,
   openNewReport,
   readStoredReport,
   waitForAutosave,
-} from '../../support/editor-actions';
-import { flushPendingWork, renderApp, restartApp } from '../../support/render-app';
-import { setAppState } from '../../support/simulate-phone';
-import { getField, pressButton, replaceText } from '../../support/user-actions';
+} from '@/tests/support/editor-actions';
+import { flushPendingWork, renderApp, restartApp } from '@/tests/support/render-app';
+import { setAppState } from '@/tests/support/simulate-phone';
+import { getField, pressButton, replaceText } from '@/tests/support/user-actions';
 
 const DISCARD_QUESTION = 'Discard your changes?';
 

@@ -4,16 +4,15 @@ import { TextInput } from 'react-native';
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
 import { FakeDatePickerView } from '@/dev/fakes/fake-date-picker';
 import { getLocalToday } from '@/lib/i18n/local-date';
-
 import {
   listPhotoPaths,
   openEditor,
   openNewReport,
   readStoredReport,
-} from '../../support/editor-actions';
-import { flushPendingWork, renderApp } from '../../support/render-app';
-import { buildPhoto } from '../../support/report-builders';
-import { fillFields, getField, pressButton, replaceText } from '../../support/user-actions';
+} from '@/tests/support/editor-actions';
+import { flushPendingWork, renderApp } from '@/tests/support/render-app';
+import { buildPhoto } from '@/tests/support/report-builders';
+import { fillFields, getField, pressButton, replaceText } from '@/tests/support/user-actions';
 
 async function selectDate(date) {
   fireEvent.changeText(screen.getByTestId('date-picker'), date);

@@ -1,14 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { flushPendingWork } from '../../support/render-app';
-import { readStoredReports, renderWithReports } from '../../support/render-with-reports';
-import { buildPass } from '../../support/report-builders';
-import { getField, openTab, pressButton, replaceText } from '../../support/user-actions';
-
-function FailingRoute() {
-  throw new Error('Simulated render error');
-}
+import { FailingRoute } from '@/tests/support/failing-route';
+import { flushPendingWork } from '@/tests/support/render-app';
+import { readStoredReports, renderWithReports } from '@/tests/support/render-with-reports';
+import { buildPass } from '@/tests/support/report-builders';
+import { getField, openTab, pressButton, replaceText } from '@/tests/support/user-actions';
 
 async function openBoomEditor() {
   const app = await renderWithReports(

@@ -5,9 +5,9 @@ import {
   openReportView,
   readStoredReport,
   waitForAutosave,
-} from '../../support/editor-actions';
-import { renderApp, restartApp } from '../../support/render-app';
-import { buildPass } from '../../support/report-builders';
+} from '@/tests/support/editor-actions';
+import { renderApp, restartApp } from '@/tests/support/render-app';
+import { buildPass } from '@/tests/support/report-builders';
 import {
   fillFields,
   getField,
@@ -15,7 +15,7 @@ import {
   pressButton,
   pressRadio,
   replaceText,
-} from '../../support/user-actions';
+} from '@/tests/support/user-actions';
 
 const TIMED_READINGS = {
   speedMode: 'lengthTime',

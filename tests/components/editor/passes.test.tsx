@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { openEditor, openReportView, readStoredReport } from '../../support/editor-actions';
-import { buildPass } from '../../support/report-builders';
-import { getField, pressButton, replaceText } from '../../support/user-actions';
+import { openEditor, openReportView, readStoredReport } from '@/tests/support/editor-actions';
+import { buildPass } from '@/tests/support/report-builders';
+import { getField, pressButton, replaceText } from '@/tests/support/user-actions';
 
 const buildPasses = (length) => Array.from({ length }, () => buildPass());
 

@@ -1,17 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
-
 import {
   listPhotoPaths,
   openEditor,
   openNewReport,
   pressTopmostButton,
   readStoredReport,
-} from '../../support/editor-actions';
-import { flushPendingWork, renderApp } from '../../support/render-app';
-import { buildPhoto } from '../../support/report-builders';
-import { pressButton } from '../../support/user-actions';
+} from '@/tests/support/editor-actions';
+import { flushPendingWork, renderApp } from '@/tests/support/render-app';
+import { buildPhoto } from '@/tests/support/report-builders';
+import { pressButton } from '@/tests/support/user-actions';
 
 const buildPhotos = (length) => Array.from({ length }, () => buildPhoto());
 
@@ -60,7 +59,7 @@ test('discarding during an import leaves no file', async () => {
   expect(listPhotoPaths(services)).toEqual([]);
 });
 
-test('one bad image does not stop the others', async () => {
+test('one corrupt image does not stop the others', async () => {
   const { user, services } = await openNewReport();
   services.scenario.corruptImage = true;
 

@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { getFinderField, renderFinder } from '../../support/finder-actions';
-import { restartApp } from '../../support/render-app';
-import { openTab, pressButton, pressRadio, setTarget } from '../../support/user-actions';
+import { renderFinder } from '@/tests/support/finder-actions';
+import { restartApp } from '@/tests/support/render-app';
+import {
+  getField,
+  openTab,
+  pressButton,
+  pressRadio,
+  setTarget,
+} from '@/tests/support/user-actions';
 
 const RANGE_DRAFT = { target: { min: 1, max: 1.4 } };
 
@@ -22,7 +28,7 @@ test('the answer becomes a known value when the unknown changes', async () => {
 
   await pressRadio(user, 'Speed');
 
-  expect(getFinderField('Current')).toHaveDisplayValue('277.8');
+  expect(getField('Current')).toHaveDisplayValue('277.8');
 });
 
 test('the card gives the pace', async () => {
@@ -35,7 +41,7 @@ test('a k from the k sheet changes the answer', async () => {
   const { user } = await renderFinder();
 
   await pressButton(user, 'Factor k');
-  await user.paste(getFinderField('Factor k'), '0.5');
+  await user.paste(getField('Factor k'), '0.5');
   await pressButton(user, 'Apply');
 
   expect(getAnswer()).toHaveTextContent('333.3');
@@ -54,7 +60,7 @@ test('one tap fills an empty voltage from the load line', async () => {
 
   await pressButton(user, 'Start with a typical 14.0 V');
 
-  expect(getFinderField('Voltage')).toHaveDisplayValue('14.0');
+  expect(getField('Voltage')).toHaveDisplayValue('14.0');
 });
 
 test('the chart has a text alternative with the selected point', async () => {
@@ -65,7 +71,7 @@ test('the chart has a text alternative with the selected point', async () => {
 
 test('the draft survives a restart', async () => {
   const { user, services } = await renderFinder();
-  await user.paste(getFinderField('Travel speed'), '50');
+  await user.paste(getField('Travel speed'), '50');
 
   await restartApp(services, { route: '/finder' });
 
@@ -83,7 +89,7 @@ test('a keystroke commits once', async () => {
   });
   onRender.mockClear();
 
-  fireEvent.changeText(getFinderField('Travel speed'), '110');
+  fireEvent.changeText(getField('Travel speed'), '110');
 
   expect(onRender).toHaveBeenCalledTimes(1);
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderFinder } from '../../support/finder-actions';
-import { flushPendingWork } from '../../support/render-app';
-import { getField, openTab, pressButton, pressRadio } from '../../support/user-actions';
+import { renderFinder } from '@/tests/support/finder-actions';
+import { flushPendingWork } from '@/tests/support/render-app';
+import { getField, openTab, pressButton, pressRadio } from '@/tests/support/user-actions';
 
 const RANGE_DRAFT = { target: { min: 1, max: 1.4 } };
 const SEND = 'Send to Calculator';

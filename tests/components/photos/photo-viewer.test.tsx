@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { openReportView } from '../../support/editor-actions';
-import { flushPendingWork } from '../../support/render-app';
-import { buildPhoto } from '../../support/report-builders';
-import { pressButton } from '../../support/user-actions';
+import { openReportView } from '@/tests/support/editor-actions';
+import { flushPendingWork } from '@/tests/support/render-app';
+import { buildPhoto } from '@/tests/support/report-builders';
+import { pressButton } from '@/tests/support/user-actions';
 
 async function openViewer() {
   const photos = [buildPhoto({ caption: 'Root' }), buildPhoto({ caption: 'Cap' })];

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 
 import { renderApp, restartApp } from '@/tests/support/render-app';
+import { createServicesWithReports } from '@/tests/support/render-with-reports';
 import {
-  createPhone,
   getHeading,
   getSummaryRows,
   pauseAtReport,
@@ -20,7 +20,7 @@ let reports;
 
 beforeEach(async () => {
   useKeepAwake.mockClear();
-  ({ services, reports } = await createPhone({ weldDate: '2026-03-03' }, {}));
+  ({ services, reports } = await createServicesWithReports([{ weldDate: '2026-03-03' }, {}]));
 });
 
 function getLastBackupText() {
@@ -55,7 +55,7 @@ test('a missing photo file is reported', async () => {
 });
 
 test('without reports, the picker does not open', async () => {
-  ({ services } = await createPhone());
+  ({ services } = await createServicesWithReports([]));
   const pickDirectory = jest.spyOn(services.directoryPicker, 'pickDirectory');
 
   await startTransfer(services, ROW_LABEL);

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
 import { createTestStorage, readAllReports } from '@/tests/support/create-test-storage';
+import { createServicesWithReports } from '@/tests/support/render-with-reports';
 import { buildPass } from '@/tests/support/report-builders';
 import {
-  createPhone,
   getHeading,
   getSummaryRows,
   pauseAtReport,
@@ -18,7 +18,10 @@ let oldPhone;
 let newServices;
 
 beforeEach(async () => {
-  oldPhone = await createPhone({ weldDate: '2026-03-03', passes: [buildPass()] }, {});
+  oldPhone = await createServicesWithReports([
+    { weldDate: '2026-03-03', passes: [buildPass()] },
+    {},
+  ]);
   await startTransfer(oldPhone.services, 'Back up reports');
   screen.unmount();
   newServices = createFakeServices({ externalFiles: oldPhone.services.externalFiles });
@@ -45,7 +48,9 @@ test('restoring on the same phone adds nothing', async () => {
 });
 
 test('a report that was edited since the backup is kept as a copy', async () => {
-  await oldPhone.storage.start().repository.appendPass(oldPhone.reports[0].id, buildPass());
+  await createTestStorage(oldPhone.services)
+    .start()
+    .repository.appendPass(oldPhone.reports[0].id, buildPass());
 
   await startTransfer(oldPhone.services, ROW_LABEL);
 

@@ -1,12 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { renderApp } from '../../support/render-app';
-import { getField, pressButton, replaceText } from '../../support/user-actions';
-
-function FailingRoute() {
-  throw new Error('Simulated render error');
-}
+import { FailingRoute } from '@/tests/support/failing-route';
+import { renderApp } from '@/tests/support/render-app';
+import { getField, pressButton, replaceText } from '@/tests/support/user-actions';
 
 test('leads from a failed screen back to the Calculator and its values', async () => {
   // React logs every error that a boundary catches.

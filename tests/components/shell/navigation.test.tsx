@@ -4,10 +4,9 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import FinderRoute from '@/app/(tabs)/finder';
 import { createFakeServices } from '@/dev/fakes/create-fake-services';
-
-import { getSliderX, layOutSlider } from '../../support/drag-slider';
-import { flushPendingWork, renderApp } from '../../support/render-app';
-import { getField, getTab, openTab, replaceText } from '../../support/user-actions';
+import { getSliderX, layOutSlider } from '@/tests/support/drag-slider';
+import { flushPendingWork, renderApp } from '@/tests/support/render-app';
+import { getField, getTab, openTab, replaceText } from '@/tests/support/user-actions';
 
 async function stepCurrentSlider() {
   act(() => getByGestureTestId('Current slider').handlers.onUpdate({ x: getSliderX(1) }));

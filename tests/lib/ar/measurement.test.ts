@@ -1,6 +1,5 @@
 import { getAdvice, getDisplayedLengthMm, getInstruction } from '@/lib/ar/measurement';
-
-import { buildAnchors, buildFrame } from '../../support/ar-builders';
+import { buildAnchors, buildFrame } from '@/tests/support/ar-builders';
 
 /** Returns a measurement whose points lie on a straight line at `offsetsMm`. */
 function buildMeasurement(offsetsMm, frameOverrides = {}, problem = undefined) {

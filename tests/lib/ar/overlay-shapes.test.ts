@@ -1,6 +1,5 @@
 import { buildOverlayShapes } from '@/lib/ar/overlay-shapes';
-
-import { buildAnchors, buildFrame } from '../../support/ar-builders';
+import { buildAnchors, buildFrame } from '@/tests/support/ar-builders';
 
 // At a distance of 1 m, 1 mm is 0.5 px.
 const VIEWPORT = { width: 1000, height: 1000 };

@@ -6,8 +6,7 @@ import {
   setTargetMode,
   setUnknown,
 } from '@/lib/finder/draft-updates';
-
-import { buildFinderDraft, evaluateTestDraft } from '../../support/finder-builders';
+import { buildFinderDraft, evaluateTestDraft } from '@/tests/support/finder-builders';
 
 test('a change of process resets k and keeps everything else', () => {
   const draft = buildFinderDraft({ kOverride: 0.7 });

@@ -1,6 +1,5 @@
 import { createInitialFinderDraft } from '@/lib/finder/draft';
-
-import { evaluateTestDraft, INCH_FORMATTER, solveTestDraft } from '../../support/finder-builders';
+import { evaluateTestDraft, INCH_FORMATTER, solveTestDraft } from '@/tests/support/finder-builders';
 
 const RANGE = { min: 1, max: 1.4 };
 const US_EXAMPLE = {

@@ -5,7 +5,6 @@ import {
   formatUnusualValues,
 } from '@/lib/finder/guidance-text';
 import { findConsumableSize } from '@/lib/welding/consumables';
-
 import {
   buildFinderDraft,
   evaluateTestDraft,
@@ -13,7 +12,7 @@ import {
   METRIC_FORMATTER,
   solveTestDraft,
   t,
-} from '../../support/finder-builders';
+} from '@/tests/support/finder-builders';
 
 test.each([
   [{ diametersMm: { TIG: 2.4 } }, 'above'],

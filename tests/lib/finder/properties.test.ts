@@ -9,10 +9,9 @@ import { parseEntry } from '@/lib/units/number-entry';
 import { HEAT_INPUT_UNITS, SPEED_UNITS } from '@/lib/units/units';
 import { PARAMETER_QUANTITIES } from '@/lib/welding/parameters';
 import { getTargetBand } from '@/lib/welding/target';
-
-import { assertProperty, generateDecimal } from '../../support/assert-property';
-import { createTestFormatter } from '../../support/create-test-formatter';
-import { buildFinderDraft, evaluateTestDraft } from '../../support/finder-builders';
+import { assertProperty, generateDecimal } from '@/tests/support/assert-property';
+import { createTestFormatter } from '@/tests/support/create-test-formatter';
+import { buildFinderDraft, evaluateTestDraft } from '@/tests/support/finder-builders';
 
 const formatters = fc.constantFrom(
   ...SPEED_UNITS.flatMap((speedUnit) =>

@@ -1,8 +1,7 @@
 import { createInitialDraft } from '@/lib/calculator/draft';
 import { setTarget } from '@/lib/calculator/draft-updates';
 import { applyFinderSettings, getFinderSettings } from '@/lib/finder/send-to-calculator';
-
-import { buildFinderDraft, evaluateTestDraft } from '../../support/finder-builders';
+import { buildFinderDraft, evaluateTestDraft } from '@/tests/support/finder-builders';
 
 const MAG_DRAFT = setTarget(createInitialDraft('withK'), { targetMax: 2 }, 'withK');
 

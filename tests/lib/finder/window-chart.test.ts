@@ -1,6 +1,5 @@
 import { createWindowChart } from '@/lib/finder/window-chart';
-
-import { INCH_FORMATTER, METRIC_FORMATTER, solveTestDraft } from '../../support/finder-builders';
+import { INCH_FORMATTER, METRIC_FORMATTER, solveTestDraft } from '@/tests/support/finder-builders';
 
 function createChart(options, formatter = METRIC_FORMATTER) {
   const solution = solveTestDraft(options, formatter);

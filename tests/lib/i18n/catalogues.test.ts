@@ -1,8 +1,7 @@
 import { createI18n } from '@/lib/i18n/create-i18n';
 import { LANGUAGES } from '@/lib/i18n/languages';
 import { loadCatalogue } from '@/lib/i18n/load-catalogue';
-
-import { createTestFormatter } from '../../support/create-test-formatter';
+import { createTestFormatter } from '@/tests/support/create-test-formatter';
 
 const PLURAL_SUFFIX_PATTERN = /_(zero|one|two|few|many|other)$/;
 

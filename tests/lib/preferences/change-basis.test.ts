@@ -1,8 +1,7 @@
 import { createInitialDraft } from '@/lib/calculator/draft';
 import { createInitialFinderDraft } from '@/lib/finder/draft';
 import { hasAnyTarget, resetDraftsToBasis, usesOtherBasis } from '@/lib/preferences/change-basis';
-
-import { buildFinderDraft } from '../../support/finder-builders';
+import { buildFinderDraft } from '@/tests/support/finder-builders';
 
 const TIG_TARGETS = { TIG: { limits: { targetMax: 1 }, basis: 'withoutK' } };
 

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { BackupResult, BackupSummary } from '@/lib/export/backup/back-up-reports';
-
+import type { BackupResult, BackupSummary } from './back-up-reports';
 import {
   omitZeroCounts,
   type IoFailure,

@@ -1,8 +1,7 @@
-import { formatFormula } from '@/lib/i18n/formula-text';
+import { formatFormula } from '@/lib/formulas/formula-text';
 import { UNIT_SETS } from '@/lib/units/units';
-
-import { createTestFormatter } from '../../support/create-test-formatter';
-import { buildPass } from '../../support/report-builders';
+import { createTestFormatter } from '@/tests/support/create-test-formatter';
+import { buildPass } from '@/tests/support/report-builders';
 
 const TIMED_READINGS = {
   speedMode: 'lengthTime',

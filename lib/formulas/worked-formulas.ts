@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { createFormatter } from '@/lib/i18n/formatter';
+import type { Language } from '@/lib/i18n/languages';
 import { convertToSi, UNIT_SETS, type LengthUnit, type Quantity } from '@/lib/units/units';
 import {
   calculateArcEnergyKjMm,
@@ -8,9 +10,6 @@ import {
   SECONDS_PER_MINUTE,
 } from '@/lib/welding/heat-input';
 import { PROCESS_DEFINITIONS } from '@/lib/welding/processes';
-
-import { createFormatter } from './formatter';
-import type { Language } from './languages';
 
 export interface Expression {
   numerator: string;
@@ -54,8 +53,6 @@ function createExpressions(terms: Terms): Record<FormulaName, Expression> {
 /** Uses the unit set of `lengthUnit`: the constants 60 and 1000 do not hold for mixed units. */
 function formatExampleTerms(t: TFunction, language: Language, lengthUnit: LengthUnit): Terms {
   const formatter = createFormatter(t, { ...UNIT_SETS[lengthUnit], language, decimals: 2 });
-  const formatReading = (quantity: Quantity, siValue: number): string =>
-    formatter.appendUnit(formatter.formatReading(quantity, siValue), quantity);
   const formatHeatInput = (valueKjMm: number): string =>
     formatter.appendUnit(formatter.formatHeatInput(valueKjMm), 'heatInput');
 
@@ -70,13 +67,13 @@ function formatExampleTerms(t: TFunction, language: Language, lengthUnit: Length
     speedMmMin,
   });
   return {
-    current: formatReading('current', currentA),
-    voltage: formatReading('voltage', voltageV),
-    speed: formatReading('speed', speedMmMin),
-    length: formatReading('length', lengthMm),
-    time: formatReading('time', timeS),
-    energy: formatReading('energy', energyKj),
-    k: formatReading('k', k),
+    current: formatter.formatReadingWithUnit('current', currentA),
+    voltage: formatter.formatReadingWithUnit('voltage', voltageV),
+    speed: formatter.formatReadingWithUnit('speed', speedMmMin),
+    length: formatter.formatReadingWithUnit('length', lengthMm),
+    time: formatter.formatReadingWithUnit('time', timeS),
+    energy: formatter.formatReadingWithUnit('energy', energyKj),
+    k: formatter.formatReadingWithUnit('k', k),
     arcEnergy: formatHeatInput(arcEnergyKjMm),
     heatInput: formatHeatInput(k * arcEnergyKjMm),
   };

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { PhotoImportSummary } from '@/lib/reports/photo-import';
-
-import { formatSaveFailure } from './save-failure-text';
+import type { PhotoImportSummary } from './photo-import';
+import { formatSaveFailure } from './save-failure';
 
 /** Returns one sentence for each cause of a skipped image; an empty string if there is none. */
 export function formatImportFailures(summary: PhotoImportSummary, t: TFunction): string {

@@ -1,5 +1,5 @@
+import { describeRestore } from '@/lib/export/backup/restore-notice';
 import { createI18n } from '@/lib/i18n/create-i18n';
-import { describeRestore } from '@/lib/i18n/restore-notice';
 
 const { t } = createI18n('en');
 

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { RestoreResult, RestoreSummary } from '@/lib/export/backup/restore-reports';
 import { MAX_REPORT_COUNT } from '@/lib/reports/schemas';
 
+import type { RestoreResult, RestoreSummary } from './restore-reports';
 import {
   omitZeroCounts,
   type IoFailure,

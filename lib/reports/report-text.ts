@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import type { ReportEntry } from '@/lib/reports/report-entry';
+import type { Formatter } from '@/lib/i18n/formatter';
+import { getLocalToday } from '@/lib/i18n/local-date';
 
-import type { Formatter } from './formatter';
-import { getLocalToday } from './local-date';
+import type { ReportEntry } from './report-entry';
 
 /** Returns "Today" for the local today, and otherwise the date in `style`. */
 export function formatWeldDate(

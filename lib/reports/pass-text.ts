@@ -1,15 +1,10 @@
 import type { TFunction } from 'i18next';
 
+import type { Formatter } from '@/lib/i18n/formatter';
+import { joinFacts } from '@/lib/i18n/join-facts';
 import { hasNonStandardK, type Calculation } from '@/lib/welding/calculation';
 import { PARAMETER_QUANTITIES } from '@/lib/welding/parameters';
 import { getReading, hasArLength, MODE_PARAMETERS, type Readings } from '@/lib/welding/readings';
-
-import type { Formatter } from './formatter';
-
-/** Joins independent facts on one line, and omits the absent ones. */
-export function joinFacts(facts: (string | false | undefined)[]): string {
-  return facts.filter(Boolean).join('\u00a0· ');
-}
 
 /** Returns the raw readings with their units, such as "200 A · 25.0 V · 300 mm/min". */
 export function formatReadings(readings: Readings, formatter: Formatter): string {
@@ -17,10 +12,7 @@ export function formatReadings(readings: Readings, formatter: Formatter): string
     MODE_PARAMETERS[readings.speedMode].map((parameter) => {
       const quantity = PARAMETER_QUANTITIES[parameter];
       const value = getReading(readings, parameter);
-      return (
-        value !== undefined &&
-        formatter.appendUnit(formatter.formatReading(quantity, value), quantity)
-      );
+      return value !== undefined && formatter.formatReadingWithUnit(quantity, value);
     }),
   );
 }

@@ -1,12 +1,11 @@
 import type { TFunction } from 'i18next';
 
+import type { Formatter } from '@/lib/i18n/formatter';
 import type { HeatInputUnit, Unit } from '@/lib/units/units';
 import type { Calculation } from '@/lib/welding/calculation';
 import { PARAMETER_QUANTITIES, type Parameter } from '@/lib/welding/parameters';
 import type { Readings } from '@/lib/welding/readings';
 import { roundHeatInput } from '@/lib/welding/verdict-precision';
-
-import type { Formatter } from './formatter';
 
 const RESULT_DECIMALS = 2;
 
@@ -18,8 +17,7 @@ function getQuotientUnit(divisorUnit: Unit): HeatInputUnit {
 
 function formatArcEnergyFormula(readings: Readings, formatter: Formatter): string {
   function formatTerm(parameter: Parameter, siValue: number): string {
-    const quantity = PARAMETER_QUANTITIES[parameter];
-    return formatter.appendUnit(formatter.formatReading(quantity, siValue), quantity);
+    return formatter.formatReadingWithUnit(PARAMETER_QUANTITIES[parameter], siValue);
   }
 
   if (readings.speedMode === 'energy') {

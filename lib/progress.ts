@@ -1,0 +1,4 @@
+export interface Progress {
+  completedCount: number;
+  totalCount: number;
+}

@@ -1,0 +1,3 @@
+export function FailingRoute() {
+  throw new Error('Simulated render error');
+}
