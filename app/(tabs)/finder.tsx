@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { FinderScreen } from '@/components/finder/finder-screen';
-
-export default function FinderRoute(): ReactElement {
-  return <FinderScreen />;
-}
+export { FinderScreen as default } from '@/components/finder/finder-screen';

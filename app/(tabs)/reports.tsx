@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { ReportsScreen } from '@/components/reports/reports-screen';
-
-export default function ReportsRoute(): ReactElement {
-  return <ReportsScreen />;
-}
+export { ReportsScreen as default } from '@/components/reports/reports-screen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { DefaultFactorsScreen } from '@/components/settings/default-factors-screen';
-
-export default function DefaultFactorsRoute(): ReactElement {
-  return <DefaultFactorsScreen />;
-}
+export { DefaultFactorsScreen as default } from '@/components/settings/default-factors-screen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { FormulasScreen } from '@/components/settings/formulas-screen';
-
-export default function FormulasRoute(): ReactElement {
-  return <FormulasScreen />;
-}
+export { FormulasScreen as default } from '@/components/settings/formulas-screen';

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { PrivacyScreen } from '@/components/settings/privacy-screen';
-
-export default function PrivacyRoute(): ReactElement {
-  return <PrivacyScreen />;
-}
+export { PrivacyScreen as default } from '@/components/settings/privacy-screen';
