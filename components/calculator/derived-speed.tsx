@@ -18,7 +18,11 @@ export function DerivedSpeed(): ReactElement | null {
 
   const speed = formatter.formatReadingWithUnit('speed', speedMmMin);
   return (
-    <Text variant="caption" color="textMuted" testID="derived-speed-value">
+    <Text
+      variant="caption"
+      color={isWithinRange(speedMmMin, INPUT_RANGES.speed) ? 'textMuted' : 'errorText'}
+      testID="derived-speed-value"
+    >
       {t('calculator.derivedSpeed', { speed })}
     </Text>
   );

@@ -67,5 +67,5 @@ export function ParameterInputs(): ReactElement {
   );
 }
 
-// Keeps the first field and the last steppers clear of the card's corners.
-const styles = StyleSheet.create({ rows: { paddingTop: 2, paddingBottom: 4 } });
+// Keeps the last steppers clear of the card's corners.
+const styles = StyleSheet.create({ rows: { paddingBottom: 4 } });

@@ -23,7 +23,7 @@ export function Dialog({ title, message, children, ...overlayProps }: DialogProp
         <View
           style={[
             styles.dialog,
-            { backgroundColor: colors.background, borderColor: colors.border },
+            { backgroundColor: colors.background, borderColor: colors.gaugeTrack },
           ]}
         >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

@@ -43,7 +43,7 @@ function SheetPanel({ title, subtitle, onClose, children }: SheetProps): ReactEl
           styles.panel,
           {
             backgroundColor: colors.background,
-            borderColor: colors.border,
+            borderColor: colors.gaugeTrack,
             paddingBottom: bottomInset,
           },
           entryStyle,
